@@ -40,6 +40,7 @@ export async function groupUids(
       packageName: null,
       label: '',
       iconUri: null,
+      countedUids: [...(earlier?.countedUids ?? []), countedUid],
       bytes: bytes + (earlier?.bytes ?? 0),
       foregroundBytes: foregroundBytes + (earlier?.foregroundBytes ?? 0),
     });

@@ -28,6 +28,8 @@ export interface AppUsage extends UidUsage {
   /** Empty when Android has no name to give. Such rows are named in the app's language. */
   label: string;
   iconUri: string | null;
+  /** The counters' uids that were added up into this row. */
+  countedUids: number[];
 }
 
 /**
@@ -41,6 +43,8 @@ export interface UsageSource {
   readDaily(fromMs: number, toMs: number): Promise<DayTotal[]>;
   /** Largest first. One system query. */
   readApps(fromMs: number, toMs: number): Promise<AppUsage[]>;
+  /** What some uids used together on every local day in the range. One system query a uid. */
+  readUidDaily(uids: number[], fromMs: number, toMs: number): Promise<DayTotal[]>;
   /** The device total between each boundary and the next. One system query a period. */
   readPeriods(boundariesMs: number[]): Promise<number[]>;
   /** Apps that may use the network, one entry a uid. No system query. */
