@@ -1,0 +1,41 @@
+import type { Budget } from '../budget/budget';
+import { contains, singleDay, type LocalDate } from '../calendar/dates';
+import type { Words } from '../i18n/words';
+
+/** From the mildest to the gravest. */
+export const ALERT_KINDS = ['nearTarget', 'overTarget', 'nearPlan', 'planUsedUp'] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+/** The day on which each alert last fired, or was outranked by one that did. */
+export type AlertLog = Partial<Record<AlertKind, LocalDate>>;
+
+const IS_CROSSED: Record<AlertKind, (budget: Budget) => boolean> = {
+  nearTarget: ({ usedTodayBytes, today }) =>
+    usedTodayBytes > 0 && usedTodayBytes >= Math.floor(0.8 * today.targetBytes),
+  overTarget: ({ leftTodayBytes }) => leftTodayBytes < 0,
+  nearPlan: ({ usedBytes, allowanceBytes }) =>
+    usedBytes > 0 && usedBytes >= Math.floor(0.9 * allowanceBytes),
+  planUsedUp: ({ standing }) => standing === 'planUsedUp',
+};
+
+const isDaily = (kind: AlertKind) => kind === 'nearTarget' || kind === 'overTarget';
+
+/** The gravest alert that is due, with every line that is crossed along with it. */
+export function dueAlert(budget: Budget, switchedOn: readonly AlertKind[], log: AlertLog) {
+  const crossed = ALERT_KINDS.filter((kind) => IS_CROSSED[kind](budget));
+  const kind = crossed.findLast((candidate) => {
+    const firedOn = log[candidate];
+    const period = isDaily(candidate) ? singleDay(budget.today.date) : budget.cycle;
+    return switchedOn.includes(candidate) && !(firedOn && contains(period, firedOn));
+  });
+  return kind ? { kind, crossed } : null;
+}
+
+export function alertText(kind: AlertKind, budget: Budget, { t, format }: Words): string {
+  return t(`alerts.text.${kind}`, {
+    used: format.amount(isDaily(kind) ? budget.usedTodayBytes : budget.usedBytes),
+    limit: format.amount(isDaily(kind) ? budget.today.targetBytes : budget.allowanceBytes),
+    over: format.difference(budget.leftTodayBytes, budget.plan.displayUnit),
+    date: format.date(budget.cycle.end),
+  });
+}

@@ -1,0 +1,30 @@
+import { MB, roundAmount, roundDifference } from '../amounts/units';
+import type { Words } from '../i18n/words';
+import type { Budget } from './budget';
+
+const ON_PACE_BYTES = 0.05 * MB;
+
+/** The wording that the screens, the widgets and the alerts share. */
+export function describeBudget(budget: Budget, { t, format }: Words) {
+  const { leftTodayBytes, cycleLeftBytes, paceBytes, standing } = budget;
+  const unit = budget.plan.displayUnit;
+  const isOver = leftTodayBytes < 0;
+  const isPlanOver = cycleLeftBytes < 0;
+  const pace = Math.abs(paceBytes) < ON_PACE_BYTES ? 'on' : paceBytes > 0 ? 'over' : 'under';
+
+  return {
+    isOver,
+    ringAmount: isOver ? roundDifference(leftTodayBytes, unit) : roundAmount(leftTodayBytes),
+    /** Said where the ring alone would mislead. */
+    note:
+      standing === 'within'
+        ? null
+        : t(`standing.${standing}`, { amount: format.amount(cycleLeftBytes) }),
+    cycleLeftKey: isPlanOver ? 'cycle.over' : 'cycle.left',
+    cycleLeftAmount: isPlanOver
+      ? format.difference(cycleLeftBytes, unit)
+      : format.amount(cycleLeftBytes),
+    pace,
+    paceText: t(`pace.${pace}`, { amount: format.difference(paceBytes, unit) }),
+  } as const;
+}

@@ -1,0 +1,80 @@
+import * as v from 'valibot';
+
+import { addDays, daysBetween, type LocalDate } from '../calendar/dates';
+import { countSchema } from '../storage/storedJson';
+
+/** Android keeps about 90 days of usage, then answers zero. */
+export const TRUSTED_DAYS = 80;
+export const KEPT_DAYS = 762;
+
+/** A day's total with the facts of the read behind it, so that any copy of it can be judged alone. */
+export const dayRecordSchema = v.object({
+  bytes: countSchema,
+  zone: v.string(),
+  readAt: v.number(),
+  /** Counts reads, because the clock cannot be trusted to order them. */
+  readNumber: v.number(),
+  settled: v.boolean(),
+});
+
+export type DayRecord = v.InferOutput<typeof dayRecordSchema>;
+export type Days = Readonly<Record<LocalDate, DayRecord>>;
+
+export function mayBeForgotten(date: LocalDate, today: LocalDate): boolean {
+  return daysBetween(date, today) > TRUSTED_DAYS;
+}
+
+export function firstDayWithUsage(days: Days): LocalDate | null {
+  let first: LocalDate | null = null;
+  for (const date in days) {
+    if (days[date]?.bytes && (first === null || date < first)) first = date;
+  }
+  return first;
+}
+
+export function nextReadNumber(days: Days): number {
+  return Math.max(0, ...Object.values(days).map((day) => day.readNumber)) + 1;
+}
+
+/** Usage on a much later date shows that Android's own clock got that far, whatever it says now. */
+function isPastTrust(days: Days, date: LocalDate, kept: DayRecord, today: LocalDate): boolean {
+  const horizon = addDays(date, TRUSTED_DAYS);
+  return (
+    today > horizon ||
+    Object.entries(days).some(
+      ([later, day]) => later > horizon && day.bytes > 0 && day.readNumber >= kept.readNumber,
+    )
+  );
+}
+
+/** Takes a read in, without letting Android's forgetting lower an old day. */
+export function withRead(days: Days, read: Days, today: LocalDate): Days {
+  const merged = { ...days, ...read };
+  for (const [date, { bytes, zone, readAt, settled }] of Object.entries(read)) {
+    const kept = days[date];
+    if (kept && bytes < kept.bytes && isPastTrust(days, date, kept, today)) {
+      merged[date] = { ...kept, zone, readAt, settled };
+    }
+  }
+  return withoutOldest(merged);
+}
+
+/** Idle days are counted apart: they tell a quiet day from an unread one, and displace no usage. */
+function withoutOldest(days: Days): Days {
+  const dates = Object.keys(days);
+  if (dates.length <= KEPT_DAYS) return days;
+  const seen = { used: 0, idle: 0 };
+  const kept: Record<LocalDate, DayRecord> = { ...days };
+  for (const date of dates.sort().reverse()) {
+    if (++seen[days[date]?.bytes ? 'used' : 'idle'] > KEPT_DAYS) delete kept[date];
+  }
+  return kept;
+}
+
+/** After the clock is set back, days that were read "later" may still gain usage. */
+export function unsettleAfter(days: Days, now: number): Days {
+  const reopened = Object.entries(days)
+    .filter(([, day]) => day.settled && day.readAt > now)
+    .map(([date, day]) => [date, { ...day, settled: false }] as const);
+  return reopened.length > 0 ? { ...days, ...Object.fromEntries(reopened) } : days;
+}

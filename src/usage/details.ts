@@ -1,0 +1,17 @@
+import type { DateRange } from '../calendar/dates';
+import { createLookup } from './lookup';
+import type { DayTotal } from './source';
+import type { AppList } from './usageStorage';
+
+export function rangeKey({ start, end }: DateRange, zone: string): string {
+  return `${start} ${end} ${zone}`;
+}
+
+/** What is read only when a screen asks for it. */
+export function createDetails() {
+  return {
+    apps: createLookup<AppList>(),
+    hours: createLookup<number[]>(),
+    appDays: createLookup<DayTotal[]>(),
+  };
+}
