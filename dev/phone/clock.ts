@@ -1,0 +1,30 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/calendar/dates';
+import type { Clock } from '../../src/services';
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function wallTimeIn(timeZone: string, ms: number): string {
+  // Swedish writes dates and times in ISO order.
+  const formatter =
+    formatters.get(timeZone) ??
+    new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  formatters.set(timeZone, formatter);
+  return formatter.format(ms).replace(' ', 'T');
+}
+
+function offsetAt(zone: string, ms: number): number {
+  return Date.parse(`${wallTimeIn(zone, ms)}Z`) - (ms - (ms % MINUTE_MS));
+}
+
+export function createClock(now: () => number, zone: () => string): Clock {
+  return {
+    now,
+    zone,
+    wallTime: (ms) => wallTimeIn(zone(), ms),
+    startOfHour(date, hour) {
+      const wall = Date.parse(date) + hour * HOUR_MS;
+      const candidates = [wall - DAY_MS, wall + DAY_MS].map((ms) => wall - offsetAt(zone(), ms));
+      return Math.min(...candidates.filter((ms) => ms + offsetAt(zone(), ms) >= wall));
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { totalBytes } from '../../src/amounts/units';
+import { addDays, datesIn, DAY_MS, singleDay } from '../../src/calendar/dates';
+import { midnightsOf } from '../../src/calendar/moment';
+import type { Clock } from '../../src/services';
+import { groupUids, REMOVED_UID, SYSTEM_UID, TETHERING_UID } from '../../src/usage/groupUids';
+import type { AppIdentity, UidUsage, UsageSource } from '../../src/usage/source';
+import { createTrafficLog, type Traffic } from './traffic';
+
+const RETENTION_MS = 90 * DAY_MS;
+
+function uidsCharged({ app, vpn }: Traffic): number[] {
+  if (app === 'other-profile') return [];
+  if (app === 'tethering') return [TETHERING_UID];
+  if (app === 'removed') return [REMOVED_UID];
+  return [app?.uid ?? SYSTEM_UID, ...(vpn ? [vpn.uid] : [])];
+}
+
+/** Answers by time range from raw traffic, as Android's counters do. */
+export function createCounters(
+  traffic: readonly Traffic[],
+  clock: Clock,
+  runQueries: (count: number) => Promise<void>,
+) {
+  const log = createTrafficLog(traffic);
+  const installed = new Map<number, AppIdentity>();
+
+  function install({ app, vpn }: Traffic) {
+    for (const candidate of [app, vpn]) {
+      if (typeof candidate !== 'object' || candidate.hidden) continue;
+      const { uid, packageName, label, iconUri = null } = candidate;
+      installed.set(uid, { uid, packageName, label, iconUri });
+    }
+  }
+  traffic.forEach(install);
+
+  const mobile = (fromMs: number, toMs: number) =>
+    log
+      .between(Math.max(fromMs, clock.now() - RETENTION_MS), toMs)
+      .filter(({ network }) => network !== 'wifi')
+      .map((entry) => ({ ...entry, bytes: Math.round(entry.bytes) }));
+
+  const byUid = (fromMs: number, toMs: number): UidUsage[] =>
+    mobile(fromMs, toMs).flatMap((entry) =>
+      uidsCharged(entry).map((uid) => ({
+        uid,
+        bytes: entry.bytes,
+        foregroundBytes: entry.background ? 0 : entry.bytes,
+      })),
+    );
+
+  function daily(fromMs: number, toMs: number, read: typeof mobile | typeof byUid) {
+    const dateAt = (ms: number) => clock.wallTime(ms).slice(0, 10);
+    return datesIn({ start: dateAt(fromMs), end: addDays(dateAt(toMs - 1), 1) }).map((date) => {
+      const [start, end] = midnightsOf(clock, singleDay(date));
+      return { date, bytes: totalBytes(read(Math.max(start, fromMs), Math.min(end, toMs))) };
+    });
+  }
+
+  const reads: Omit<UsageSource, 'hasPermission' | 'openSettings'> = {
+    async readDaily(fromMs, toMs) {
+      await runQueries(Math.round((toMs - fromMs) / DAY_MS));
+      return daily(fromMs, toMs, mobile);
+    },
+    async readApps(fromMs, toMs) {
+      await runQueries(1);
+      return groupUids(byUid(fromMs, toMs), async (uids) =>
+        uids.flatMap((uid) => installed.get(uid) ?? []),
+      );
+    },
+    async readUidDaily(uids, fromMs, toMs) {
+      await runQueries(uids.length);
+      return daily(fromMs, toMs, (start: number, end: number) =>
+        byUid(start, end).filter(({ uid }) => uids.includes(uid)),
+      );
+    },
+    async readPeriods(boundariesMs) {
+      await runQueries(boundariesMs.length - 1);
+      return boundariesMs
+        .slice(1)
+        .map((end, index) => totalBytes(mobile(boundariesMs[index] ?? end, end)));
+    },
+    listInstalledApps: async () => [...installed.values()],
+  };
+
+  return {
+    reads,
+    use(entry: Traffic) {
+      install(entry);
+      log.add(entry);
+    },
+  };
+}
