@@ -1,4 +1,5 @@
 import {
+  coroutinesWithoutArrow,
   narrowNumbers,
   unequalChoices,
   unequalFunctions,
@@ -22,7 +23,12 @@ test('Kotlin keeps no byte count or timestamp in an Int', () => {
   expect(narrowNumbers(sources)).toEqual([]);
 });
 
+test('every coroutine spells out its parameter list', () => {
+  expect(coroutinesWithoutArrow(sources)).toEqual([]);
+});
+
 test.each([
+  ['a dropped arrow', coroutinesWithoutArrow, 'GigadayModule.kt', '{ ->', '{'],
   ['a renamed function', unequalFunctions, 'GigadayModule.kt', '"zone"', '"timeZone"'],
   ['a lost parameter', unequalFunctions, 'native.ts', 'whenMs: number, ', ''],
   ['a parameter of another type', unequalFunctions, 'GigadayModule.kt', 'String?', 'String'],

@@ -54,6 +54,14 @@ export function unequalFunctions(files) {
   return differences(declared, defined);
 }
 
+/** Even with no parameters: Kotlin could not otherwise choose between Expo's overloads. */
+export function coroutinesWithoutArrow(files) {
+  return captures(
+    textOf(files, 'GigadayModule.kt'),
+    /"(\w+)"\) Coroutine \{(?![^{}()]*->)/g,
+  ).flat();
+}
+
 export function unequalRecords(files) {
   const types = typesIn(files, 'source.ts');
   const returned = new Set(captures(textOf(files, 'native.ts'), /Promise<([A-Z]\w+)/g).flat());
