@@ -18,7 +18,7 @@ const IS_CROSSED: Record<AlertKind, (budget: Budget) => boolean> = {
   planUsedUp: ({ standing }) => standing === 'planUsedUp',
 };
 
-const isDaily = (kind: AlertKind) => kind === 'nearTarget' || kind === 'overTarget';
+export const isDaily = (kind: AlertKind) => kind === 'nearTarget' || kind === 'overTarget';
 
 /** The gravest alert that is due, with every line that is crossed along with it. */
 export function dueAlert(budget: Budget, switchedOn: readonly AlertKind[], log: AlertLog) {

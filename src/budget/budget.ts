@@ -3,7 +3,7 @@ import { cycleOn } from '../calendar/cycle';
 import { addDays, type LocalDate } from '../calendar/dates';
 import type { Plan } from '../plan/plan';
 import type { Days } from '../usage/days';
-import { dayIn, ledgerOf, type Ledger, type LedgerDay } from './ledger';
+import { dayIn, ledgerOf, leftOn, type Ledger, type LedgerDay } from './ledger';
 
 /** `planShort`: the cycle has less left than today's target does. */
 export type Standing = 'within' | 'planShort' | 'overTarget' | 'planUsedUp';
@@ -41,8 +41,7 @@ export function budgetOf(plan: Plan, days: Days, date: LocalDate): Budget {
   const ledger = ledgerOf(plan, days, cycle);
   const today = dayIn(ledger, date);
 
-  // Counters move in whole bytes, so a fraction of one is not an overshoot.
-  const leftTodayBytes = Math.round(today.targetBytes) - today.bytes;
+  const leftTodayBytes = leftOn(today);
   const cycleLeftBytes = ledger.allowanceBytes - ledger.usedBytes;
   const standing = standingOf(leftTodayBytes, cycleLeftBytes);
 
@@ -58,7 +57,7 @@ export function budgetOf(plan: Plan, days: Days, date: LocalDate): Budget {
     ...ledger,
     plan,
     today,
-    usedTodayBytes: today.bytes,
+    usedTodayBytes: today.usedBytes,
     leftTodayBytes,
     cycleLeftBytes,
     paceBytes: ledger.usedBytes - ledger.evenShareBytes,

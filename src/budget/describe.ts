@@ -20,11 +20,22 @@ export function describeBudget(budget: Budget, { t, format }: Words) {
       standing === 'within'
         ? null
         : t(`standing.${standing}`, { amount: format.amount(cycleLeftBytes) }),
-    cycleLeftKey: isPlanOver ? 'cycle.over' : 'cycle.left',
+    cycleSide: isPlanOver ? 'over' : 'left',
     cycleLeftAmount: isPlanOver
       ? format.difference(cycleLeftBytes, unit)
       : format.amount(cycleLeftBytes),
     pace,
     paceText: t(`pace.${pace}`, { amount: format.difference(paceBytes, unit) }),
   } as const;
+}
+
+/** Why tomorrow's target is what it is. */
+export function describeTomorrow(budget: Budget, { t, format }: Words): string {
+  const count = budget.cycle.daysLeft - 1;
+  if (count === 0) return t('outlook.renews');
+  if (budget.standing === 'planUsedUp') {
+    return t('outlook.usedUp', { date: format.date(budget.cycle.end) });
+  }
+  if (budget.plan.mode === 'fixed') return t('outlook.fixed');
+  return t(budget.standing === 'overTarget' ? 'outlook.spread' : 'outlook.saved', { count });
 }

@@ -2,6 +2,8 @@ import { addDays, dayOfMonthNear, daysBetween, type DateRange, type LocalDate } 
 
 export interface Renewal {
   renewalDay: number;
+  /** Takes the place of `renewalDay`: a fixed length, counted both ways from one renewal. */
+  pack?: { days: number; renewsOn: LocalDate } | null;
 }
 
 /** A billing cycle, seen from one of its days. */
@@ -12,7 +14,12 @@ export interface Cycle extends DateRange {
   daysLeft: number;
 }
 
-function rangeAround({ renewalDay }: Renewal, date: LocalDate): DateRange {
+function rangeAround({ renewalDay, pack }: Renewal, date: LocalDate): DateRange {
+  if (pack) {
+    const renewals = Math.floor(daysBetween(pack.renewsOn, date) / pack.days);
+    const start = addDays(pack.renewsOn, renewals * pack.days);
+    return { start, end: addDays(start, pack.days) };
+  }
   const month = dayOfMonthNear(date, 0, renewalDay) <= date ? 0 : -1;
   return {
     start: dayOfMonthNear(date, month, renewalDay),

@@ -63,3 +63,7 @@ export function dayOfMonthNear(date: LocalDate, monthsAway: number, day: number)
   const month = from.getUTCMonth() + monthsAway;
   return fromUtc(Math.min(Date.UTC(year, month, day), Date.UTC(year, month + 1, 0)));
 }
+
+export function daysSinceMonday(date: LocalDate): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}

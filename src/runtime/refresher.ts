@@ -45,7 +45,7 @@ export function createRefresher(services: Services, store: AppStore, onRead: () 
     /** False if the date or the zone changed meanwhile: the answer is then to another question. */
     async function takeIn(dates: LocalDate[], news: Partial<AppState> = {}): Promise<boolean> {
       const [answer] = await Promise.allSettled([
-        tryTwice(() => readDays(services, dates, at, readNumber)),
+        tryTwice(() => readDays(services, plan, dates, at, readNumber)),
       ]);
       const after = momentOf(clock);
       if (after.today !== at.today || after.zone !== at.zone) return false;

@@ -66,17 +66,19 @@ export function selectLanguage({ preferences, systemLanguage }: AppState): Langu
   return preferences.language === 'system' ? systemLanguage : preferences.language;
 }
 
-const figuresOf = memoizeOne((plan: Plan, days: Days, today: LocalDate, zone: string) => {
+export function figuresOf(plan: Plan, days: Days, today: LocalDate, zone: string) {
   const records = datesBehindFigures(plan, today).map((date) => days[date]);
   return {
     budget: records.every((day) => day?.zone === zone) ? budgetOf(plan, days, today) : null,
-    upToDate: records.every((day) => day && isCountedAlike(day, zone)),
+    upToDate: records.every((day) => day && isCountedAlike(day, plan, zone)),
   };
-});
+}
+
+const latestFigures = memoizeOne(figuresOf);
 
 function selectFigures({ plan, days, today, zone, lastRead, access }: AppState) {
   const readToday = lastRead?.today === today && lastRead.zone === zone;
-  return plan && readToday && access === 'granted' ? figuresOf(plan, days, today, zone) : null;
+  return plan && readToday && access === 'granted' ? latestFigures(plan, days, today, zone) : null;
 }
 
 /** Null until every day behind it was read, and today itself was read today in this zone. */

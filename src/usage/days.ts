@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { addDays, daysBetween, type LocalDate } from '../calendar/dates';
+import { sumOf } from '../amounts/units';
+import { addDays, datesIn, daysBetween, type DateRange, type LocalDate } from '../calendar/dates';
 import { countSchema } from '../storage/storedJson';
 
 /** Android keeps about 90 days of usage, then answers zero. */
@@ -10,6 +11,8 @@ export const KEPT_DAYS = 762;
 /** A day's total with the facts of the read behind it, so that any copy of it can be judged alone. */
 export const dayRecordSchema = v.object({
   bytes: countSchema,
+  /** The free apps' share, under the list that stood at the time. */
+  free: v.optional(v.object({ listId: v.number(), bytes: countSchema })),
   zone: v.string(),
   readAt: v.number(),
   /** Counts reads, because the clock cannot be trusted to order them. */
@@ -32,6 +35,16 @@ export function firstDayWithUsage(days: Days): LocalDate | null {
   return first;
 }
 
+/** A zero from before the first usage may be Android's forgetting, so it does not count as a record. */
+export function isFullyRecorded(days: Days, range: DateRange): boolean {
+  const first = firstDayWithUsage(days);
+  return first !== null && first <= range.start && datesIn(range).every((date) => date in days);
+}
+
+export function deviceBytesIn(days: Days, range: DateRange): number {
+  return sumOf(datesIn(range), (date) => days[date]?.bytes ?? 0);
+}
+
 export function nextReadNumber(days: Days): number {
   return Math.max(0, ...Object.values(days).map((day) => day.readNumber)) + 1;
 }
@@ -50,10 +63,12 @@ function isPastTrust(days: Days, date: LocalDate, kept: DayRecord, today: LocalD
 /** Takes a read in, without letting Android's forgetting lower an old day. */
 export function withRead(days: Days, read: Days, today: LocalDate): Days {
   const merged = { ...days, ...read };
-  for (const [date, { bytes, zone, readAt, settled }] of Object.entries(read)) {
+  for (const [date, day] of Object.entries(read)) {
     const kept = days[date];
-    if (kept && bytes < kept.bytes && isPastTrust(days, date, kept, today)) {
-      merged[date] = { ...kept, zone, readAt, settled };
+    if (kept && day.bytes < kept.bytes && isPastTrust(days, date, kept, today)) {
+      // What was free under another list cannot be recounted, so it goes back to counting.
+      const free = kept.free?.listId === day.free?.listId ? kept.free : day.free;
+      merged[date] = { ...day, bytes: kept.bytes, readNumber: kept.readNumber, free };
     }
   }
   return withoutOldest(merged);

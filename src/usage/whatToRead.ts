@@ -20,12 +20,14 @@ export function settlesAt(clock: Clock, date: LocalDate): number {
 
 /** The days that today's figures rest on. */
 export function datesBehindFigures(plan: Plan, today: LocalDate): LocalDate[] {
-  return datesIn({ start: cycleOn(plan, today).start, end: addDays(today, 1) });
+  const cycle = cycleOn(plan, today);
+  const { start } = plan.rollover ? cycleBefore(plan, cycle) : cycle;
+  return datesIn({ start, end: addDays(today, 1) });
 }
 
 /** Whether a day was counted the way it would be counted now. */
-export function isCountedAlike(day: DayRecord, zone: string): boolean {
-  return day.zone === zone;
+export function isCountedAlike(day: DayRecord, plan: Plan, zone: string): boolean {
+  return day.zone === zone && (plan.freeApps.length === 0 || day.free?.listId === plan.freeListId);
 }
 
 /** The dates to ask Android for: those behind today's figures, and then the older ones. */
@@ -38,7 +40,7 @@ export function whatToRead(plan: Plan, days: Days, depth: ReadDepth, at: Moment,
     const day = days[date];
     if (!day || date === at.today) return true;
     if (depth === 'wholeCycle' && date >= cycle.start) return true;
-    if (date >= lastCycleStart && !isCountedAlike(day, at.zone)) return true;
+    if (date >= lastCycleStart && !isCountedAlike(day, plan, at.zone)) return true;
     if (day.settled) return false;
     // Once yesterday was read to its end, the background leaves it until a read can settle it.
     const readToItsEnd = day.readAt >= endOf(clock, date) && day.readAt <= at.now;
