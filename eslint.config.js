@@ -36,6 +36,17 @@ const barImports = (files, folders) => ({
 module.exports = defineConfig([
   { ignores: ['dist/', 'android/', '**/.expo/', 'test-results/', 'coverage/'] },
   expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: tests, languageOptions: { globals: globals.jest } },
   barImports(['src/**/*.{ts,tsx}'], ['app', 'components', 'modules', 'dev', 'test']),

@@ -104,12 +104,16 @@ const CONSTANTS = {
   onHero: '#FFFFFF',
   onHeroSoft: '#DDE8E8',
   heroLine: '#FFFFFF24',
-  heroChip: '#00000038',
+  heroChip: '#FFFFFF1F',
   ringOver: '#FF6B6B',
   ringStale: '#A9B6B7',
+  highlight: '#80808026',
   scrim: '#080C0D8F',
   shadow: '#00000033',
 };
+
+/** Enough for a chosen bar to stand out, while the others keep a contrast of 3. */
+const RESTING_BAR_ALPHA = 'BB';
 
 function mix(name: AccentName, scheme: Scheme) {
   const { deep, light } = ACCENTS[name];
@@ -118,6 +122,8 @@ function mix(name: AccentName, scheme: Scheme) {
     ...NEUTRALS[scheme],
     ...ACCENTS[name][scheme],
     ...deep,
+    bar: ACCENTS[name][scheme].accent + RESTING_BAR_ALPHA,
+    overBar: NEUTRALS[scheme].overMark + RESTING_BAR_ALPHA,
     tabSelection: light.tint,
     onTabSelection: light.accent,
   };

@@ -35,8 +35,8 @@ function textsOf(budget: Budget, stamp: string, words: Words): WidgetTexts {
   const amount = format.rounded(described.ringAmount);
   const caption = t(described.isOver ? 'widget.overToday' : 'widget.leftToday');
   const target = t('widget.target', { amount: format.rounded(targeted) });
-  const cycleLeft = t(described.cycleLeftKey, { amount: described.cycleLeftAmount });
-  const cycleUsed = t('cycle.used', { amount: format.amount(budget.usedBytes) });
+  const cycleLeft = t(`widget.${described.cycleSide}`, { amount: described.cycleLeftAmount });
+  const cycleUsed = t('widget.used', { amount: format.amount(budget.usedBytes) });
   const count = budget.cycle.daysLeft;
   const spoken = [`${amount} ${caption}`, target, ...(described.note ? [described.note] : [])];
 

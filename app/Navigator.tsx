@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ScreenBoundary } from '../components/shell/ScreenBoundary';
+import { TabBar } from '../components/shell/TabBar';
+import type { Routes, TabRoutes } from '../src/navigation/routes';
+import { useAppState, useServices } from '../src/runtime/hooks';
+import type { AppState } from '../src/runtime/state';
+import { useColors } from '../src/theme/theme';
+import PermissionScreen from './onboarding/PermissionScreen';
+import SetupScreen from './onboarding/SetupScreen';
+import { PAGES, SHEETS, TABS } from './screens';
+
+const Stack = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function selectStage({ plan, everGranted }: AppState) {
+  if (!plan) return 'setup';
+  return everGranted ? 'ready' : 'permission';
+}
+
+function Tabs() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={ScreenBoundary}
+      screenOptions={{ headerShown: false }}
+      detachInactiveScreens
+    >
+      {TABS.map((screen) => (
+        <Tab.Screen key={screen.name} {...screen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator() {
+  const { lifecycle } = useServices();
+  const { canvas } = useColors();
+  const stage = useAppState(selectStage);
+  const isStill = useReducedMotion();
+  const container = useNavigationContainerRef<Routes>();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }),
+    [canvas],
+  );
+
+  useEffect(() => {
+    if (stage !== 'ready') return;
+    return lifecycle.onOpenToday(() =>
+      container.navigate('Tabs', { screen: 'Today' }, { pop: true }),
+    );
+  }, [stage, lifecycle, container]);
+
+  return (
+    <NavigationContainer ref={container} theme={theme}>
+      <Stack.Navigator
+        screenLayout={ScreenBoundary}
+        screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'default' }}
+      >
+        {stage === 'setup' && <Stack.Screen name="Setup" component={SetupScreen} />}
+        {stage === 'permission' && <Stack.Screen name="Permission" component={PermissionScreen} />}
+        {stage === 'ready' && <Stack.Screen name="Tabs" component={Tabs} />}
+        {stage === 'ready' && PAGES.map((screen) => <Stack.Screen key={screen.name} {...screen} />)}
+        <Stack.Group
+          navigationKey={stage}
+          screenOptions={{ presentation: 'transparentModal', animation: isStill ? 'none' : 'fade' }}
+        >
+          {SHEETS.map((screen) => (
+            <Stack.Screen key={screen.name} {...screen} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+
+import { useSaveAndLeave } from '../../components/extras/ChangeSheet';
+import { FreeAppRow } from '../../components/extras/FreeAppRow';
+import { TargetPreview } from '../../components/plan/TargetPreview';
+import { ListScreen } from '../../components/shell/ListScreen';
+import { DetailState } from '../../components/statistics/DetailState';
+import { Button } from '../../components/ui/Button';
+import { useLargeText } from '../../components/ui/LargeText';
+import { Notice } from '../../components/ui/Notice';
+import { SearchInput } from '../../components/ui/SearchInput';
+import { useKeyboardShown } from '../../components/ui/useKeyboardShown';
+import { cycleBefore, cycleOn } from '../../src/calendar/cycle';
+import { useWords } from '../../src/i18n/useWords';
+import type { ScreenProps } from '../../src/navigation/routes';
+import { freeAppChoices, type FreeAppChoice } from '../../src/plan/freeAppChoices';
+import { isFreeApp } from '../../src/plan/plan';
+import { usePlan, useToday } from '../../src/runtime/hooks';
+import { searchApps } from '../../src/statistics/searchApps';
+import { useUidDays } from '../../src/usage/useDetails';
+import { useInstalledApps } from '../../src/usage/useInstalledApps';
+
+function PickedPreview({ picked }: { picked: FreeAppChoice[] }) {
+  const plan = usePlan();
+  const cycle = cycleOn(plan, useToday());
+  const uids = useMemo(() => picked.flatMap(({ uid }) => uid ?? []), [picked]);
+  const { value } = useUidDays(uids, { start: cycleBefore(plan, cycle).start, end: cycle.end });
+  return <TargetPreview change={{ freeApps: picked }} freeDays={value} />;
+}
+
+export default function FreeAppsScreen({ route }: ScreenProps<'FreeApps'>) {
+  const { t } = useWords();
+  const plan = usePlan();
+  const installed = useInstalledApps();
+  const { saving, saveAndLeave } = useSaveAndLeave();
+  const isLargeText = useLargeText();
+  const isCramped = useKeyboardShown() || isLargeText;
+
+  const [atFirst] = useState([...plan.freeApps, ...(route.params?.adding ?? [])]);
+  const [freeApps, setFreeApps] = useState(atFirst);
+  const [query, setQuery] = useState('');
+  const isPicked = (app: { packageName: string }) => isFreeApp({ freeApps }, app.packageName);
+  const isChanged = freeApps.length !== plan.freeApps.length || !plan.freeApps.every(isPicked);
+
+  const choices = useMemo(
+    () => (installed.value ? freeAppChoices(installed.value, atFirst) : []),
+    [installed.value, atFirst],
+  );
+  const picked = useMemo(
+    () => choices.filter(({ packageName }) => isFreeApp({ freeApps }, packageName)),
+    [choices, freeApps],
+  );
+  const found = searchApps(choices, query);
+  const preview = isChanged && installed.value && <PickedPreview picked={picked} />;
+
+  function toggle(app: FreeAppChoice) {
+    const others = freeApps.filter(({ packageName }) => packageName !== app.packageName);
+    setFreeApps(isPicked(app) ? others : [...others, app]);
+  }
+
+  return (
+    <ListScreen
+      title={t('freeApps.title')}
+      subtitle={t('freeApps.hint')}
+      items={found}
+      keyOf={(app) => app.packageName}
+      renderRow={(app) => (
+        <FreeAppRow {...app} checked={isPicked(app)} onToggle={() => toggle(app)} />
+      )}
+      footer={
+        <>
+          {!isCramped && preview}
+          <Button
+            label={t('common.save')}
+            disabled={!isChanged}
+            busy={saving}
+            onPress={() => void saveAndLeave({ freeApps })}
+          />
+        </>
+      }
+    >
+      {query === '' && <Notice tone="warning" icon="call-outline" text={t('freeApps.calls')} />}
+      {isLargeText && preview}
+      <SearchInput value={query} onChangeText={setQuery} />
+      <DetailState detail={{ ...installed, value: found }} emptyText={t('apps.noMatch')} />
+    </ListScreen>
+  );
+}

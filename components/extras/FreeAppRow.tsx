@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { AppIcon } from '../statistics/AppIcon';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+
+interface Props {
+  label: string;
+  iconUri: string | null;
+  checked: boolean;
+  onToggle: () => void;
+}
+
+export function FreeAppRow({ label, iconUri, checked, onToggle }: Props) {
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={onToggle}
+      style={[layout.row, styles.row]}
+    >
+      <AppIcon kind="app" iconUri={iconUri} />
+      <Text variant="label" style={layout.fill}>
+        {label}
+      </Text>
+      <Icon
+        name={checked ? 'checkbox' : 'square-outline'}
+        size={24}
+        color={checked ? 'accent' : 'secondary'}
+      />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: 16, paddingVertical: 10 } });

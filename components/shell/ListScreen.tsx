@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardSlice } from '../ui/Card';
+import { layout } from '../ui/layout';
+import { Header, ScreenFrame, useContentPadding, type HeaderProps } from './Screen';
+
+// Left on, the list follows a row to its new rank whenever the order changes.
+const STAY_PUT = { disabled: true };
+
+interface Props<Item> extends HeaderProps {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  /** Goes between the title and the rows. */
+  children?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A screen that ends in a card of rows, of which only those near the screen are mounted. */
+export function ListScreen<Item>(props: Props<Item>) {
+  const { items, keyOf, renderRow, children, footer, ...header } = props;
+  return (
+    <ScreenFrame footer={footer}>
+      <FlashList
+        tabIndex={0}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => (
+          <CardSlice index={index} count={items.length}>
+            {renderRow(item)}
+          </CardSlice>
+        )}
+        ListHeaderComponent={
+          <View style={[layout.stack, styles.header]}>
+            <Header {...header} />
+            {children}
+          </View>
+        }
+        maintainVisibleContentPosition={STAY_PUT}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={useContentPadding()}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: 12 } });

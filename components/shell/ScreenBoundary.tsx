@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+
+import { useWords } from '../../src/i18n/useWords';
+import { Button } from '../ui/Button';
+import { FullScreenState } from './FullScreenState';
+
+function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <FullScreenState
+      icon="bandage-outline"
+      title={t('errors.screen.title')}
+      body={t('errors.screen.body')}
+    >
+      <Button label={t('common.tryAgain')} onPress={() => resetErrorBoundary()} />
+      {navigation.canGoBack() && (
+        <Button kind="tinted" label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
+    </FullScreenState>
+  );
+}
+
+/** Keeps an error inside the screen that threw it. */
+export function ScreenBoundary({ children }: PropsWithChildren) {
+  return <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>;
+}

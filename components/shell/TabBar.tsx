@@ -1,0 +1,83 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useWords } from '../../src/i18n/useWords';
+import { useEased } from '../../src/motion/useEased';
+import type { TabRoutes } from '../../src/navigation/routes';
+import { useServices } from '../../src/runtime/hooks';
+import { RADIUS } from '../../src/theme/metrics';
+import { themedStyles } from '../../src/theme/theme';
+import { FitText } from '../ui/FitText';
+import { Icon, type IconName } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Tappable } from '../ui/Tappable';
+import { useKeyboardShown } from '../ui/useKeyboardShown';
+
+const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
+  { name: 'Today', icon: 'pie-chart-outline' },
+  { name: 'Statistics', icon: 'bar-chart-outline' },
+  { name: 'Settings', icon: 'settings-outline' },
+];
+const TAB_PERCENT = 100 / TABS.length;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { device } = useServices();
+  const position = useEased(state.index, 'slide');
+  const slide = useAnimatedStyle(() => ({ left: `${position.get() * TAB_PERCENT}%` }));
+  if (useKeyboardShown()) return null;
+
+  return (
+    <View style={[styles.capsule, { bottom: insets.bottom + 14 }]}>
+      <View role="tablist" style={styles.tabs}>
+        <Animated.View style={[styles.selection, slide]} />
+        {TABS.map(({ name, icon }, index) => {
+          const selected = index === state.index;
+          const color = selected ? 'onTabSelection' : 'onHeroSoft';
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-label={t(`tabs.${name}`)}
+              aria-selected={selected}
+              onPress={() => {
+                device.tick();
+                navigation.navigate(name);
+              }}
+              style={[layout.centered, styles.tab]}
+            >
+              <Icon name={icon} size={22} color={color} />
+              <FitText variant="smallLabel" color={color}>
+                {t(`tabs.${name}`)}
+              </FitText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  capsule: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: 292,
+    padding: 4,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.tabBar,
+    boxShadow: `0 4px 14px ${colors.shadow}`,
+  },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, minHeight: 56, gap: 1, paddingHorizontal: 11, paddingVertical: 6 },
+  selection: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: `${TAB_PERCENT}%`,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.tabSelection,
+  },
+}));

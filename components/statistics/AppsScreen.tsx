@@ -1,0 +1,68 @@
+import { useState, type PropsWithChildren } from 'react';
+
+import type { DateRange } from '../../src/calendar/dates';
+import { useWords } from '../../src/i18n/useWords';
+import { searchApps } from '../../src/statistics/searchApps';
+import { useAppRows } from '../../src/usage/useDetails';
+import { ListScreen } from '../shell/ListScreen';
+import type { HeaderProps } from '../shell/Screen';
+import { Freshness } from '../today/Freshness';
+import { BareIconButton } from '../ui/Button';
+import { SearchInput } from '../ui/SearchInput';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Spinner } from '../ui/Spinner';
+import { AppUsageRow } from './AppUsageRow';
+import { DetailState } from './DetailState';
+
+interface Props extends HeaderProps {
+  subtitle: string;
+  range: DateRange;
+  /** Leaves the list out, for days that are known to hold nothing. */
+  withoutApps?: boolean;
+}
+
+/** A report on some days that ends in their apps. A search puts the report away to make room. */
+export function AppsScreen({
+  range,
+  withoutApps,
+  subtitle,
+  children,
+  ...header
+}: PropsWithChildren<Props>) {
+  const { t } = useWords();
+  const apps = useAppRows(range);
+  const [query, setQuery] = useState<string | null>(null);
+  const isSearching = query !== null;
+  const rows = withoutApps ? [] : searchApps(apps.value ?? [], query ?? '');
+
+  return (
+    <ListScreen
+      {...header}
+      subtitle={<Freshness of={subtitle} />}
+      items={rows}
+      keyOf={(row) => String(row.uid)}
+      renderRow={(row) => <AppUsageRow testID="app-row" row={row} date={range.start} />}
+    >
+      {!isSearching && children}
+      {!withoutApps && (
+        <>
+          <SectionTitle title={t('apps.title')}>
+            {apps.status === 'loading' && rows.length > 0 && <Spinner />}
+            {(isSearching || rows.length > 0) && (
+              <BareIconButton
+                icon={isSearching ? 'close' : 'search-outline'}
+                label={t(isSearching ? 'apps.closeSearch' : 'apps.search')}
+                onPress={() => setQuery(isSearching ? null : '')}
+              />
+            )}
+          </SectionTitle>
+          {isSearching && <SearchInput autoFocus value={query} onChangeText={setQuery} />}
+          <DetailState
+            detail={{ ...apps, value: rows }}
+            emptyText={t(query ? 'apps.noMatch' : 'apps.none')}
+          />
+        </>
+      )}
+    </ListScreen>
+  );
+}

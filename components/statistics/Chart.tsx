@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useWords } from '../../src/i18n/useWords';
+import { useServices } from '../../src/runtime/hooks';
+import type { Series } from '../../src/statistics/series';
+import { themedStyles } from '../../src/theme/theme';
+import { FitText } from '../ui/FitText';
+import { useLargeText } from '../ui/LargeText';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { Bars, barWidthIn, heightOf, PLOT_HEIGHT } from './Bars';
+
+const AXIS_WIDTH = 46;
+const RULES = [0, 0.5, 1];
+
+interface Props {
+  series: Series;
+  /** Under the first, middle and last bar. */
+  captions: string[];
+  selected: number;
+  onSelect: (index: number) => void;
+}
+
+/** Bars that fit their card whatever their number. A tap or a drag across them selects one. */
+export function Chart({ series, captions, selected, onSelect }: Props) {
+  const styles = useStyles();
+  const { format } = useWords();
+  const { device } = useServices();
+  const isLargeText = useLargeText();
+  const [width, setWidth] = useState(0);
+  const { bars, topBytes } = series;
+  const slot = width / series.slots;
+
+  function select(wanted: number) {
+    const index = Math.max(0, Math.min(bars.length - 1, wanted));
+    if (index !== selected) device.tick();
+    onSelect(index);
+  }
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-4, 4])
+    .failOffsetY([-12, 12])
+    .onUpdate(({ x }) => select(Math.floor(x / slot)));
+
+  return (
+    <View style={styles.chart}>
+      <View
+        testID="chart"
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      >
+        {RULES.map((share) => (
+          <View key={share} aria-hidden style={[styles.rule, { bottom: share * PLOT_HEIGHT - 1 }]}>
+            <View style={styles.ruleLabel}>
+              <FitText variant="small" color="secondary">
+                {share ? format.brief(share * topBytes) : format.number(0, 0)}
+              </FitText>
+            </View>
+          </View>
+        ))}
+        <View aria-hidden style={styles.drawing}>
+          {width > 0 && <Bars series={series} width={width} />}
+        </View>
+        <GestureDetector gesture={drag} touchAction="pan-y">
+          <View collapsable={false} style={[StyleSheet.absoluteFill, styles.slots]}>
+            {bars.map(({ bytes, isOver, name, remark }, index) => (
+              <Pressable
+                key={index}
+                role="button"
+                aria-label={[name, format.amount(bytes), remark].filter(Boolean).join(', ')}
+                onPress={() => select(index)}
+                style={[styles.slot, { width: slot }, index === selected && styles.chosenSlot]}
+              >
+                {index === selected && (
+                  <View
+                    style={[
+                      styles.chosenBar,
+                      isOver && styles.over,
+                      { width: barWidthIn(slot), height: heightOf(bytes, topBytes) },
+                    ]}
+                  />
+                )}
+                {bytes > topBytes && <View style={styles.cut} />}
+              </Pressable>
+            ))}
+          </View>
+        </GestureDetector>
+      </View>
+      <View aria-hidden style={layout.spread}>
+        {captions.map((caption, index) => (
+          <Text key={index} variant="small" color="secondary">
+            {isLargeText && index === 1 ? '' : caption}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chart: { gap: 6, marginTop: 12, marginLeft: AXIS_WIDTH },
+  plot: { height: PLOT_HEIGHT },
+  drawing: { height: PLOT_HEIGHT, pointerEvents: 'none' },
+  rule: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    justifyContent: 'center',
+    backgroundColor: colors.border,
+  },
+  ruleLabel: { position: 'absolute', left: -AXIS_WIDTH, width: AXIS_WIDTH - 5 },
+  slots: { flexDirection: 'row' },
+  slot: { alignItems: 'center', justifyContent: 'flex-end', borderRadius: 4 },
+  chosenSlot: { backgroundColor: colors.highlight },
+  chosenBar: { borderRadius: 3, backgroundColor: colors.accent },
+  over: { backgroundColor: colors.overMark },
+  // The break in a bar that goes on above the scale.
+  cut: {
+    position: 'absolute',
+    top: 9,
+    width: '100%',
+    height: 3,
+    backgroundColor: colors.surface,
+    transform: [{ rotate: '-25deg' }],
+  },
+}));
