@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/calendar/dates';
 import type { Clock } from '../../src/services';
 
@@ -15,6 +17,13 @@ function wallTimeIn(timeZone: string, ms: number): string {
 function offsetAt(zone: string, ms: number): number {
   return Date.parse(`${wallTimeIn(zone, ms)}Z`) - (ms - (ms % MINUTE_MS));
 }
+
+// Asking for the zone's name is slow, and its offset tells when to ask again.
+const zoneNamed = memoizeOne(
+  (_offset: number) => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+);
+
+export const hostZone = () => zoneNamed(new Date().getTimezoneOffset());
 
 export function createClock(now: () => number, zone: () => string): Clock {
   return {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { version } from '../../package.json';
 import type { Services, Storage } from '../../src/services';
 import type { WidgetKind, WidgetSnapshot } from '../../src/widgets/snapshot';
-import { createClock } from './clock';
+import { createClock, hostZone } from './clock';
 import { createCounters } from './counters';
 import type { Traffic } from './traffic';
 
@@ -66,13 +66,11 @@ export function createPhone(storage: Storage, traffic: Traffic[], initial: Parti
   const { getState: get, setState: set } = state;
   const visibility = createEvent<[visible: boolean]>();
   const openToday = createEvent<[]>();
-  const readHostZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
-  let hostZone = readHostZone();
   let queries = 0;
 
   const clock = createClock(
     () => Date.now() + get().clockOffsetMs,
-    () => get().zone ?? hostZone,
+    () => get().zone ?? hostZone(),
   );
 
   const counters = createCounters(traffic, clock, async (count) => {
@@ -88,8 +86,7 @@ export function createPhone(storage: Storage, traffic: Traffic[], initial: Parti
   }
 
   const services: Services = {
-    // Asking the host for its zone is slow, so only `zone()` does it. Every read starts there.
-    clock: { ...clock, zone: () => get().zone ?? (hostZone = readHostZone()) },
+    clock,
     storage,
     usage: {
       ...counters.reads,

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+
+import { createRuntime } from '../src/runtime/createRuntime';
+import { bootPhone } from './bootPhone';
+import type { Phone } from './phone/phone';
+import { Preview } from './preview/Preview';
+
+declare global {
+  interface Window {
+    phone: Phone & { backgroundRefresh: () => Promise<void> };
+  }
+}
+
+void bootPhone().then((phone) => {
+  const runtime = createRuntime(phone.services);
+  window.phone = Object.assign(phone, { backgroundRefresh: runtime.refreshInBackground });
+  registerRootComponent(() => <Preview runtime={runtime} />);
+});
