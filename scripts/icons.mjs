@@ -1,6 +1,6 @@
 // Draws the launcher icons, the splash mark and the widget picker's pictures for Android 10 and 11.
-import { chromium } from '@playwright/test';
 import { join } from 'node:path';
+import { chromium } from '@playwright/test';
 
 import { chromiumPath } from '../test/support/chromium.js';
 

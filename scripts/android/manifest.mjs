@@ -1,7 +1,7 @@
-import configPlugins from 'expo/config-plugins.js';
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
+import configPlugins from 'expo/config-plugins.js';
 
 import { askAutolinking, MODULE_SOURCES, ROOT, run } from './tools.mjs';
 
