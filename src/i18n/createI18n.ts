@@ -1,7 +1,13 @@
 import { createInstance } from 'i18next';
 
 import type { Language } from './languages';
+import de from './locales/de.json';
 import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import hi from './locales/hi.json';
+import id from './locales/id.json';
+import ptBR from './locales/pt-BR.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -9,7 +15,15 @@ declare module 'i18next' {
   }
 }
 
-const resources = { en: { translation: en } };
+const resources: Record<Language, { translation: typeof en }> = {
+  en: { translation: en },
+  es: { translation: es },
+  'pt-BR': { translation: ptBR },
+  fr: { translation: fr },
+  de: { translation: de },
+  id: { translation: id },
+  hi: { translation: hi },
+};
 
 export function createI18n(language: Language) {
   const i18n = createInstance();
