@@ -42,6 +42,7 @@ export function ledgerOf(plan: Plan, days: Days, cycle: Cycle): Ledger {
     const target = targetOn(supply, day.date, spent);
     spent.total += day.bytes + day.freeBytes;
     spent.free += day.freeBytes;
+    spent.gap += day.usedBytes - day.bytes;
     return { ...day, ...target };
   });
 

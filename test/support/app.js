@@ -1,0 +1,46 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../../app/App';
+import { createRuntime } from '../../src/runtime/createRuntime';
+import { phoneWith, settle } from './phone';
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 32, bottom: 20, left: 0, right: 0 },
+};
+
+/** Does something, then lets the reads and renders that follow from it finish. */
+export async function after(action, ms = 0) {
+  await act(async () => {
+    action?.();
+    await settle(ms);
+  });
+  // What that rendered may have asked for more.
+  for (let round = 0; round < 3; round++) await act(() => settle());
+}
+
+export const wait = (ms) => after(undefined, ms);
+
+export async function launch(phone) {
+  const runtime = createRuntime(phone.services);
+  render(
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <App runtime={runtime} />
+    </SafeAreaProvider>,
+  );
+  await wait();
+}
+
+export async function openApp(options) {
+  const phone = phoneWith(options);
+  await launch(phone);
+  return phone;
+}
+
+export const shown = (testID) => screen.getByTestId(testID);
+export const tap = (testID) => after(() => fireEvent.press(shown(testID)));
+export const type = (testID, text) => after(() => fireEvent.changeText(shown(testID), text));
+export const press = (name, role = 'button') =>
+  after(() => fireEvent.press(screen.getAllByRole(role, { name })[0]));
+export const openTab = (name) => press(name, 'tab');
