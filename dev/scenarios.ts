@@ -22,7 +22,7 @@ export const SCENARIOS = {
   'on-track': onTrack,
   'over-target': { ...onTrack, burstBytes: 560 * MB },
   'running-out': { ...onTrack, plan: { ...plan, amountBytes: 12 * GB } },
-  'plan-used-up': { ...onTrack, burstBytes: 7 * GB },
+  'plan-used-up': { ...onTrack, burstBytes: 7.5 * GB },
   'no-usage': { ...onTrack, life: { ...life, days: 0 } },
   'no-access': { ...onTrack, phone: { access: 'denied' } },
   'slow-reads': { ...onTrack, phone: { access: 'granted', fault: 'slow' } },

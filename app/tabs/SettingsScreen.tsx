@@ -4,8 +4,8 @@ import { TargetPreview } from '../../components/plan/TargetPreview';
 import { SettingsMenu } from '../../components/settings/SettingsMenu';
 import { Screen } from '../../components/shell/Screen';
 import { Card } from '../../components/ui/Card';
+import { useKeyboardShown } from '../../components/ui/keyboard';
 import { layout } from '../../components/ui/layout';
-import { useKeyboardShown } from '../../components/ui/useKeyboardShown';
 import { useWords } from '../../src/i18n/useWords';
 
 function DraftPreview() {

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWords } from '../../src/i18n/useWords';
 import { RADIUS, SPACE } from '../../src/theme/metrics';
 import { themedStyles, useColors } from '../../src/theme/theme';
 import { ScreenFrame } from '../shell/Screen';
+import { useBottomInset } from '../ui/keyboard';
 import { useLargeText } from '../ui/LargeText';
 import { layout } from '../ui/layout';
 import { Mark } from '../ui/Mark';
@@ -23,7 +23,7 @@ export function OnboardingPanel({ step, footer, children }: PropsWithChildren<Pr
   const styles = useStyles();
   const colors = useColors();
   const { t } = useWords();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const isLargeText = useLargeText();
   const reached = STEPS.indexOf(step);
 

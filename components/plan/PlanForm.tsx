@@ -68,13 +68,14 @@ export function PerDayLine() {
 
   const cycle = cycleOn(basics, today);
   return (
-    <AmountLine
-      centered
-      aria-live="polite"
-      textKey="plan.perDay"
-      amount={format.amount(basics.amountBytes / cycle.lengthDays)}
-      date={format.date(cycle.end)}
-    />
+    <View aria-live="polite">
+      <AmountLine
+        centered
+        textKey="plan.perDay"
+        amount={format.amount(basics.amountBytes / cycle.lengthDays)}
+        date={format.date(cycle.end)}
+      />
+    </View>
   );
 }
 

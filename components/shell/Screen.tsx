@@ -8,6 +8,7 @@ import { useWords } from '../../src/i18n/useWords';
 import { SPACE, TOUCH_SIZE } from '../../src/theme/metrics';
 import { themedStyles } from '../../src/theme/theme';
 import { IconButton } from '../ui/Button';
+import { useBottomInset } from '../ui/keyboard';
 import { useLargeText } from '../ui/LargeText';
 import { layout } from '../ui/layout';
 import { Caption, Text } from '../ui/Text';
@@ -59,7 +60,8 @@ export function Header({ title, subtitle, action }: HeaderProps) {
 /** The canvas inside the system bars, with an optional footer that stays above the keyboard. */
 export function ScreenFrame({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>) {
   const styles = useStyles();
-  const { top, left, right, bottom } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View style={[styles.canvas, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={[layout.fill, layout.readable]}>

@@ -11,6 +11,7 @@ import { useEased } from '../../src/motion/useEased';
 import { RADIUS, SPACE } from '../../src/theme/metrics';
 import { themedStyles } from '../../src/theme/theme';
 import { BareIconButton } from '../ui/Button';
+import { useBottomInset } from '../ui/keyboard';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -36,7 +37,8 @@ export function Sheet({
   const styles = useStyles();
   const { t } = useWords();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const close = () => navigation.goBack();
 
   const offset = useEased(0, 'slide', { from: RISE_DISTANCE });
@@ -50,7 +52,7 @@ export function Sheet({
     );
 
   return (
-    <View style={[styles.scrim, { paddingTop: insets.top + 12 }]}>
+    <View style={[styles.scrim, { paddingTop: top + 12 }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -62,7 +64,7 @@ export function Sheet({
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[layout.readable, styles.sheet, { paddingBottom: insets.bottom }, slide]}
+        style={[layout.readable, styles.sheet, { paddingBottom: bottom }, slide]}
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false}>

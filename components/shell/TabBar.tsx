@@ -10,9 +10,9 @@ import { RADIUS } from '../../src/theme/metrics';
 import { themedStyles } from '../../src/theme/theme';
 import { FitText } from '../ui/FitText';
 import { Icon, type IconName } from '../ui/Icon';
+import { useKeyboardShown } from '../ui/keyboard';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
-import { useKeyboardShown } from '../ui/useKeyboardShown';
 
 const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
   { name: 'Today', icon: 'pie-chart-outline' },

@@ -37,6 +37,8 @@ export function AppsScreen({
 
   return (
     <ListScreen
+      // A new list starts at its top, where the search field is.
+      key={String(isSearching)}
       {...header}
       subtitle={<Freshness of={subtitle} />}
       items={rows}

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { fractionOf } from '../../src/amounts/units';
@@ -24,39 +25,41 @@ export const Bars = memo(function Bars({ series, width }: { series: Series; widt
   const line = targets.length === 1 ? [...targets, ...targets] : targets;
 
   return (
-    <BarChart
-      data={Array.from({ length: slots }, (_, index) => bars[index]).map((bar) => ({
-        value: heightOf(bar?.bytes ?? 0, topBytes),
-        frontColor: bar ? colors[bar.isOver ? 'overBar' : 'bar'] : colors.border,
-      }))}
-      maxValue={PLOT_HEIGHT}
-      height={PLOT_HEIGHT}
-      width={width}
-      barWidth={barWidth}
-      barBorderRadius={Math.min(3, barWidth / 2)}
-      spacing={spacing}
-      initialSpacing={spacing / 2}
-      endSpacing={spacing / 2}
-      showLine={line.length > 0}
-      lineData={
-        line.length > 0 ? line.map((bytes) => ({ value: heightOf(bytes, topBytes) })) : undefined
-      }
-      lineConfig={{
-        color: colors.text,
-        thickness: 1.5,
-        strokeDashArray: [4, 3],
-        hideDataPoints: true,
-        initialSpacing: spacing / 2,
-        endIndex: Math.max(0, line.length - 1),
-      }}
-      hideAxesAndRules
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisThickness={0}
-      xAxisLabelsHeight={0}
-      disablePress
-      disableScroll
-    />
+    <View style={{ marginLeft: spacing / 2 }}>
+      <BarChart
+        data={Array.from({ length: slots }, (_, index) => bars[index]).map((bar) => ({
+          value: heightOf(bar?.bytes ?? 0, topBytes),
+          frontColor: bar ? colors[bar.isOver ? 'overBar' : 'bar'] : colors.border,
+        }))}
+        maxValue={PLOT_HEIGHT}
+        height={PLOT_HEIGHT}
+        width={width - spacing / 2}
+        barWidth={barWidth}
+        barBorderRadius={Math.min(3, barWidth / 2)}
+        spacing={spacing}
+        initialSpacing={0}
+        endSpacing={0}
+        showLine={line.length > 0}
+        lineData={
+          line.length > 0 ? line.map((bytes) => ({ value: heightOf(bytes, topBytes) })) : undefined
+        }
+        lineConfig={{
+          color: colors.text,
+          thickness: 1.5,
+          strokeDashArray: [4, 3],
+          hideDataPoints: true,
+          initialSpacing: 0,
+          endIndex: Math.max(0, line.length - 1),
+        }}
+        hideAxesAndRules
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        yAxisExtraHeight={0}
+        xAxisThickness={0}
+        xAxisLabelsHeight={0}
+        disablePress
+        disableScroll
+      />
+    </View>
   );
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useWords } from '../../src/i18n/useWords';
@@ -13,6 +13,7 @@ import { Text } from '../ui/Text';
 import { Bars, barWidthIn, heightOf, PLOT_HEIGHT } from './Bars';
 
 const AXIS_WIDTH = 46;
+const ACTIVATE = [{ name: 'activate' }];
 const RULES = [0, 0.5, 1];
 
 interface Props {
@@ -38,11 +39,13 @@ export function Chart({ series, captions, selected, onSelect }: Props) {
     if (index !== selected) device.tick();
     onSelect(index);
   }
+  const selectAt = ({ x }: { x: number }) => select(Math.floor(x / slot));
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(12).onStart(selectAt);
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-4, 4])
     .failOffsetY([-12, 12])
-    .onUpdate(({ x }) => select(Math.floor(x / slot)));
+    .onUpdate(selectAt);
 
   return (
     <View style={styles.chart}>
@@ -54,7 +57,7 @@ export function Chart({ series, captions, selected, onSelect }: Props) {
         {RULES.map((share) => (
           <View key={share} aria-hidden style={[styles.rule, { bottom: share * PLOT_HEIGHT - 1 }]}>
             <View style={styles.ruleLabel}>
-              <FitText variant="small" color="secondary">
+              <FitText align="right" variant="small" color="secondary">
                 {share ? format.brief(share * topBytes) : format.number(0, 0)}
               </FitText>
             </View>
@@ -63,14 +66,18 @@ export function Chart({ series, captions, selected, onSelect }: Props) {
         <View aria-hidden style={styles.drawing}>
           {width > 0 && <Bars series={series} width={width} />}
         </View>
-        <GestureDetector gesture={drag} touchAction="pan-y">
+        <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
           <View collapsable={false} style={[StyleSheet.absoluteFill, styles.slots]}>
             {bars.map(({ bytes, isOver, name, remark }, index) => (
-              <Pressable
+              <View
                 key={index}
+                accessible
+                tabIndex={0}
                 role="button"
                 aria-label={[name, format.amount(bytes), remark].filter(Boolean).join(', ')}
-                onPress={() => select(index)}
+                accessibilityActions={ACTIVATE}
+                onAccessibilityAction={() => select(index)}
+                onFocus={() => select(index)}
                 style={[styles.slot, { width: slot }, index === selected && styles.chosenSlot]}
               >
                 {index === selected && (
@@ -83,7 +90,7 @@ export function Chart({ series, captions, selected, onSelect }: Props) {
                   />
                 )}
                 {bytes > topBytes && <View style={styles.cut} />}
-              </Pressable>
+              </View>
             ))}
           </View>
         </GestureDetector>

@@ -40,9 +40,11 @@ function Calendar({ label, value, onChange, suggested }: Props) {
           label={t('common.previousMonth')}
           onPress={() => setStart(dayOfMonthNear(start, -1, 1))}
         />
-        <Text variant="label" centered aria-live="polite" style={layout.fill}>
-          {format.date(start, 'month')}
-        </Text>
+        <View aria-live="polite" style={layout.fill}>
+          <Text variant="label" centered>
+            {format.date(start, 'month')}
+          </Text>
+        </View>
         <BareIconButton
           icon="chevron-forward"
           label={t('common.nextMonth')}

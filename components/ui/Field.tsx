@@ -25,9 +25,11 @@ export function Field({ label, error, testID, children }: PropsWithChildren<Fiel
       </Text>
       {children}
       {error !== undefined && (
-        <Caption role="alert" aria-live="polite" color="over" testID={testID && `${testID}-error`}>
-          {error}
-        </Caption>
+        <View aria-live="polite">
+          <Caption role="alert" color="over" testID={testID && `${testID}-error`}>
+            {error}
+          </Caption>
+        </View>
       )}
     </View>
   );

@@ -22,7 +22,7 @@ export function LargeTextProvider({ children }: PropsWithChildren) {
         aria-hidden
         style={styles.probe}
         onLayout={({ nativeEvent }) =>
-          setIsLarge(nativeEvent.layout.height >= TYPE.body.lineHeight * LARGE_FROM_SCALE)
+          setIsLarge(nativeEvent.layout.height >= TYPE.body.fontSize * LARGE_FROM_SCALE)
         }
       >
         {'\u00a0'}
@@ -32,4 +32,6 @@ export function LargeTextProvider({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({ probe: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  probe: { position: 'absolute', lineHeight: TYPE.body.fontSize },
+});

@@ -24,15 +24,12 @@ interface Props extends Pick<ViewProps, 'role' | 'testID'> {
 export function Notice({ tone, icon = 'alert-circle-outline', text, role, testID }: Props) {
   const colors = useColors();
   return (
-    <View style={[styles.notice, { backgroundColor: colors[TINTS[tone]] }]}>
+    <View
+      aria-live={role && 'polite'}
+      style={[styles.notice, { backgroundColor: colors[TINTS[tone]] }]}
+    >
       <Icon name={icon} size={18} color={tone} />
-      <Text
-        testID={testID}
-        role={role}
-        aria-live={role && 'polite'}
-        color={tone}
-        style={styles.text}
-      >
+      <Text testID={testID} role={role} color={tone} style={styles.text}>
         {text}
       </Text>
     </View>

@@ -44,7 +44,7 @@ export function Ring(props: PropsWithChildren<Props>) {
           transform={`rotate(-90 ${centre} ${centre})`}
         />
       </Svg>
-      <View style={[StyleSheet.absoluteFill, layout.centered, { padding: thickness * 1.7 }]}>
+      <View style={[StyleSheet.absoluteFill, layout.centered, { padding: thickness + 9 }]}>
         {children}
       </View>
     </View>

@@ -6,5 +6,5 @@ import { useColors } from '../../src/theme/theme';
 
 export function Spinner({ color = 'accent' }: { color?: ColorName }) {
   const { t } = useWords();
-  return <ActivityIndicator aria-label={t('common.loading')} color={useColors()[color]} />;
+  return <ActivityIndicator accessibilityLabel={t('common.loading')} color={useColors()[color]} />;
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { useReducedMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 
 import { TIMING } from './timing';
 
@@ -9,7 +9,7 @@ export function useEased(
   timing: keyof typeof TIMING,
   { from = target, delayMs = 0 } = {},
 ) {
-  const value = useSharedValue(from);
+  const value = useSharedValue(useReducedMotion() ? target : from);
   useEffect(() => {
     value.set(withDelay(delayMs, withTiming(target, TIMING[timing])));
   }, [value, target, timing, delayMs]);
