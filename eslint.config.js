@@ -48,7 +48,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
-  { files: tests, languageOptions: { globals: globals.jest } },
+  { files: tests, languageOptions: { globals: { ...globals.jest, ...globals.browser } } },
   barImports(['src/**/*.{ts,tsx}'], ['app', 'components', 'modules', 'dev', 'test']),
   barImports(['components/**/*.{ts,tsx}'], ['app', 'modules', 'dev', 'test']),
   barImports(['app/**/*.{ts,tsx}'], ['modules', 'dev', 'test']),
