@@ -36,6 +36,7 @@ export function Header({ title, subtitle, action }: HeaderProps) {
   const navigation = useNavigation();
   const isTab = useIsTab();
   const isLargeText = useLargeText();
+  const caption = subtitle !== undefined && <Caption style={layout.wholeLine}>{subtitle}</Caption>;
 
   return (
     <View style={[layout.row, styles.header, isLargeText && layout.spread]}>
@@ -46,13 +47,14 @@ export function Header({ title, subtitle, action }: HeaderProps) {
           onPress={() => navigation.goBack()}
         />
       )}
-      <View style={isLargeText ? styles.wideTitle : layout.fill}>
+      <View style={isLargeText ? layout.contained : layout.fill}>
         <Text role="heading" variant={isTab && !isLargeText ? 'title' : 'figure'}>
           {title}
         </Text>
-        {subtitle !== undefined && <Caption>{subtitle}</Caption>}
+        {!isLargeText && caption}
       </View>
       {action}
+      {isLargeText && caption}
     </View>
   );
 }
@@ -95,7 +97,6 @@ export function Screen({ footer, refreshControl, children, ...header }: ScreenPr
 const useStyles = themedStyles((colors) => ({
   canvas: { flex: 1, backgroundColor: colors.canvas },
   header: { minHeight: TOUCH_SIZE, marginBottom: 3 },
-  wideTitle: { maxWidth: '100%' },
   footer: {
     gap: 10,
     paddingHorizontal: SPACE.screen,

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useServices } from '../../src/runtime/hooks';
 import { RADIUS, TOUCH_SIZE } from '../../src/theme/metrics';
 import { themedStyles } from '../../src/theme/theme';
+import { useLargeText } from './LargeText';
 import { layout } from './layout';
 import { Text } from './Text';
 
@@ -22,6 +23,7 @@ interface Props<Value> {
 export function DayGrid<Value extends string | number>(props: Props<Value>) {
   const styles = useStyles();
   const { device } = useServices();
+  const usual = useLargeText() ? 'smallLabel' : 'strong';
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.grid}>
       <View style={{ width: columns(props.indent ?? 0) }} />
@@ -45,7 +47,7 @@ export function DayGrid<Value extends string | number>(props: Props<Value>) {
             ]}
           >
             <Text
-              variant={dimmed ? 'caption' : 'strong'}
+              variant={dimmed ? 'small' : usual}
               color={checked ? 'onAccent' : dimmed ? 'secondary' : 'text'}
             >
               {index + 1}

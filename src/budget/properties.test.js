@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { noonOf, planWith } from '../../test/support/engine';
 import { GB, LIMIT_BYTES } from '../amounts/units';
@@ -38,14 +38,14 @@ const anyCycle = fc
     const dates = datesIn(cycle);
     const entries = (list) =>
       list.map(([at, size], id) => ({ id, date: pick(dates, at), bytes: part(size) }));
-    const useOn = (index) => part((3 * use[index % use.length]) / dates.length);
+    const bytesOn = (index) => part((3 * use[index % use.length]) / dates.length);
     const days = Object.fromEntries(
       dates.map((date, index) => [
         date,
-        { bytes: useOn(index), free: { bytes: useOn(index + 1) >>> 1 } },
+        { bytes: bytesOn(index), free: { bytes: bytesOn(index + 1) >>> 1 } },
       ]),
     );
-    for (const date of datesIn(cycleBefore(fields, cycle))) days[date] = { bytes: 1 + useOn(0) };
+    for (const date of datesIn(cycleBefore(fields, cycle))) days[date] = { bytes: 1 + bytesOn(0) };
     const plan = planWith({ ...fields, topUps: entries(topUps), bigDays: entries(bigDays) });
     return { plan, days, dates, today };
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { cycleBefore, cycleOn } from './cycle';
 import { addDays, isLocalDate, toRanges } from './dates';
