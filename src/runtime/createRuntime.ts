@@ -77,6 +77,13 @@ export function createRuntime(services: Services) {
     });
   }
 
+  function saveInTurn(save: () => Promise<void>): Promise<void> {
+    return inTurn(async () => {
+      if (store.getState().storage !== 'open') throw new Error('The storage is not open');
+      await save();
+    });
+  }
+
   return {
     services,
     store,
@@ -91,7 +98,7 @@ export function createRuntime(services: Services) {
 
     /** Shows a change only once it is stored. Rejects, with nothing changed, if it cannot be. */
     savePlan: (change: PlanChange) =>
-      inTurn(async () => {
+      saveInTurn(async () => {
         const plan = changePlan(store.getState().plan, change, momentOf(services.clock));
         await planStorage.save(plan);
         store.setState({ plan, planUnreadable: false });
@@ -100,7 +107,7 @@ export function createRuntime(services: Services) {
       }),
 
     savePreferences: (change: (current: Preferences) => Partial<Preferences>) =>
-      inTurn(async () => {
+      saveInTurn(async () => {
         const current = store.getState().preferences;
         const preferences = { ...current, ...change(current) };
         await preferenceStorage.write(preferences);

@@ -8,10 +8,11 @@ import { createQueue } from '../storage/queue';
 import { storedJson } from '../storage/storedJson';
 import { buildSnapshot } from '../widgets/buildSnapshot';
 import {
+  lookAround,
+  selectAwaitsRecount,
   selectBudget,
   selectIsLive,
   selectLanguage,
-  surroundingsOf,
   type AppState,
   type AppStore,
 } from './state';
@@ -23,6 +24,8 @@ export function createPublisher(services: Services, store: AppStore, i18n: I18n)
   const storedSnapshot = storedJson(services.storage, 'widget', v.unknown());
 
   async function updateWidgets(state: AppState, words: Words) {
+    // A widget would show such figures as live, so it keeps its last ones until the read.
+    if (selectAwaitsRecount(state)) return;
     const snapshot = buildSnapshot(state, services.clock, words);
     store.setState({ snapshot });
     await Promise.allSettled([services.widgets.publish(snapshot), storedSnapshot.write(snapshot)]);
@@ -30,8 +33,7 @@ export function createPublisher(services: Services, store: AppStore, i18n: I18n)
 
   return () =>
     enqueue(async () => {
-      store.setState(surroundingsOf(services));
-      const state = store.getState();
+      const state = lookAround(services, store);
       const words = wordsFor(i18n, selectLanguage(state), state.uses24HourClock);
       const budget = selectIsLive(state) ? selectBudget(state) : null;
       const { alerts } = state.preferences;

@@ -7,8 +7,8 @@ import type { Services } from '../services';
 import { createQueue } from '../storage/queue';
 import { nextReadNumber, unsettleAfter, withRead } from '../usage/days';
 import { readDays, tryTwice } from '../usage/readDays';
-import { READ_DEPTHS, whatToRead, type ReadDepth } from '../usage/whatToRead';
-import { surroundingsOf, type AppState, type AppStore } from './state';
+import { datesBehindFigures, READ_DEPTHS, whatToRead, type ReadDepth } from '../usage/whatToRead';
+import { lookAround, type AppState, type AppStore } from './state';
 
 interface Request {
   depth: ReadDepth;
@@ -42,23 +42,34 @@ export function createRefresher(services: Services, store: AppStore, onRead: () 
     const readNumber = nextReadNumber(known);
     const { urgent, older } = whatToRead(plan, known, depth, at, clock);
 
+    function hasMoved(): boolean {
+      const { today, zone } = momentOf(clock);
+      return today !== at.today || zone !== at.zone;
+    }
+
     /** False if the date or the zone changed meanwhile: the answer is then to another question. */
     async function takeIn(dates: LocalDate[], news: Partial<AppState> = {}): Promise<boolean> {
-      const [answer] = await Promise.allSettled([
-        tryTwice(() => readDays(services, plan, dates, at, readNumber)),
-      ]);
-      const after = momentOf(clock);
-      if (after.today !== at.today || after.zone !== at.zone) return false;
+      const ask = async () => (hasMoved() ? null : readDays(services, plan, dates, at, readNumber));
+      const [answer] = await Promise.allSettled([tryTwice(ask)]);
+      if (hasMoved()) return false;
       if (answer.status === 'rejected') throw answer.reason;
+      if (!answer.value) return false;
+      const after = momentOf(clock);
       const days = withRead(store.getState().days, answer.value, at.today);
-      store.setState({ ...after, ...news, days });
+      store.setState({ ...after, ...news, days: unsettleAfter(days, after.now) });
       return true;
     }
 
-    const fullReads = store.getState().fullReads + Number(depth === 'wholeCycle');
-    const news = { lastRead: at, access: 'granted', readThisLaunch: true, fullReads } as const;
+    const news: Partial<AppState> = {
+      lastRead: at,
+      readFrom: datesBehindFigures(plan, at.today)[0],
+      readThisLaunch: true,
+      access: 'granted',
+      everGranted: true,
+      fullReads: store.getState().fullReads + Number(depth === 'wholeCycle'),
+    };
     if (!(await takeIn(urgent, news))) {
-      lookAround();
+      lookAround(services, store);
       return readCounters(plan, depth, onAnswer);
     }
     onAnswer();
@@ -68,7 +79,7 @@ export function createRefresher(services: Services, store: AppStore, onRead: () 
   }
 
   async function run(depth: ReadDepth, onAnswer: () => void) {
-    lookAround();
+    lookAround(services, store);
     store.setState({ reading: true });
     try {
       const granted = await checkAccess();
@@ -83,17 +94,8 @@ export function createRefresher(services: Services, store: AppStore, onRead: () 
     await onRead();
   }
 
-  function lookAround() {
-    const surroundings = surroundingsOf(services);
-    store.setState(({ days }) => ({
-      ...surroundings,
-      days: unsettleAfter(days, surroundings.now),
-    }));
-  }
-
   return function refresh(depth: ReadDepth = 'routine'): Promise<void> {
-    lookAround();
-    const { plan, today, zone } = store.getState();
+    const { plan, today, zone } = lookAround(services, store);
     const basis = [plan, today, zone];
     if (
       shareable &&

@@ -8,7 +8,7 @@ import { bestLanguage, type Language } from '../i18n/languages';
 import type { Plan } from '../plan/plan';
 import { DEFAULT_PREFERENCES, type Preferences } from '../preferences/preferences';
 import type { Services } from '../services';
-import type { Days } from '../usage/days';
+import { unsettleAfter, type Days } from '../usage/days';
 import type { Usage } from '../usage/usageStorage';
 import { datesBehindFigures, isCountedAlike } from '../usage/whatToRead';
 import type { WidgetSnapshot } from '../widgets/snapshot';
@@ -29,6 +29,8 @@ export interface AppState extends Usage, Surroundings {
   reading: boolean;
   /** Whether this launch made the last read, with no refusal or failure since. */
   readThisLaunch: boolean;
+  /** The first day that the last read brought up to date. Unsettled ones before it may be short. */
+  readFrom: LocalDate | null;
   /** Counts the user's own refreshes, which ask again even for what seems unchanged. */
   fullReads: number;
   snapshot: WidgetSnapshot | null;
@@ -57,33 +59,57 @@ export function createAppStore(services: Services): AppStore {
     everGranted: false,
     reading: false,
     readThisLaunch: false,
+    readFrom: null,
     fullReads: 0,
     snapshot: null,
   }));
+}
+
+/** Every look at the clock goes through here, so that none misses that it was set back. */
+export function lookAround(services: Services, store: AppStore): AppState {
+  const surroundings = surroundingsOf(services);
+  store.setState(({ days }) => ({ ...surroundings, days: unsettleAfter(days, surroundings.now) }));
+  return store.getState();
 }
 
 export function selectLanguage({ preferences, systemLanguage }: AppState): Language {
   return preferences.language === 'system' ? systemLanguage : preferences.language;
 }
 
-export function figuresOf(plan: Plan, days: Days, today: LocalDate, zone: string) {
-  const records = datesBehindFigures(plan, today).map((date) => days[date]);
+export function figuresOf(
+  plan: Plan,
+  days: Days,
+  today: LocalDate,
+  zone: string,
+  readFrom = today,
+) {
+  const dates = datesBehindFigures(plan, today);
+  const isUpToDate = (date: LocalDate) => {
+    const day = days[date];
+    return day && isCountedAlike(day, plan, zone) && (day.settled || date >= readFrom);
+  };
   return {
-    budget: records.every((day) => day?.zone === zone) ? budgetOf(plan, days, today) : null,
-    upToDate: records.every((day) => day && isCountedAlike(day, plan, zone)),
+    budget: dates.every((date) => days[date]?.zone === zone) ? budgetOf(plan, days, today) : null,
+    upToDate: dates.every(isUpToDate),
   };
 }
 
 const latestFigures = memoizeOne(figuresOf);
 
-function selectFigures({ plan, days, today, zone, lastRead, access }: AppState) {
+function selectFigures({ plan, days, today, zone, lastRead, readFrom, access }: AppState) {
   const readToday = lastRead?.today === today && lastRead.zone === zone;
-  return plan && readToday && access === 'granted' ? latestFigures(plan, days, today, zone) : null;
+  if (!plan || !readToday || access !== 'granted') return null;
+  return latestFigures(plan, days, today, zone, readFrom ?? today);
 }
 
 /** Null until every day behind it was read, and today itself was read today in this zone. */
 export function selectBudget(state: AppState): Budget | null {
   return selectFigures(state)?.budget ?? null;
+}
+
+/** True from a save until its read, if the figures rest on days that the new plan counts otherwise. */
+export function selectAwaitsRecount(state: AppState): boolean {
+  return selectFigures(state)?.upToDate === false;
 }
 
 export function selectAgeMs({ now, lastRead }: AppState): number {

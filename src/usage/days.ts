@@ -18,6 +18,8 @@ export const dayRecordSchema = v.object({
   /** Counts reads, because the clock cannot be trusted to order them. */
   readNumber: v.number(),
   settled: v.boolean(),
+  /** Marks a zero that was first read too late to tell an idle day from a forgotten one. */
+  readTooLate: v.optional(v.literal(true)),
 });
 
 export type DayRecord = v.InferOutput<typeof dayRecordSchema>;
@@ -35,10 +37,11 @@ export function firstDayWithUsage(days: Days): LocalDate | null {
   return first;
 }
 
-/** A zero from before the first usage may be Android's forgetting, so it does not count as a record. */
+/** A zero from before the first usage, or read too late, may be Android's forgetting: no record. */
 export function isFullyRecorded(days: Days, range: DateRange): boolean {
   const first = firstDayWithUsage(days);
-  return first !== null && first <= range.start && datesIn(range).every((date) => date in days);
+  const isRecorded = (date: LocalDate) => date in days && !days[date]?.readTooLate;
+  return first !== null && first <= range.start && datesIn(range).every(isRecorded);
 }
 
 export function deviceBytesIn(days: Days, range: DateRange): number {
@@ -47,6 +50,13 @@ export function deviceBytesIn(days: Days, range: DateRange): number {
 
 export function nextReadNumber(days: Days): number {
   return Math.max(0, ...Object.values(days).map((day) => day.readNumber)) + 1;
+}
+
+/** Of two copies of one read, the one that a clock set back has reopened is the newer. */
+export function isNewer(day: DayRecord, other: DayRecord): boolean {
+  return day.readNumber === other.readNumber
+    ? day.readAt < other.readAt
+    : day.readNumber > other.readNumber;
 }
 
 /** Usage on a much later date shows that Android's own clock got that far, whatever it says now. */
@@ -69,6 +79,8 @@ export function withRead(days: Days, read: Days, today: LocalDate): Days {
       // What was free under another list cannot be recounted, so it goes back to counting.
       const free = kept.free?.listId === day.free?.listId ? kept.free : day.free;
       merged[date] = { ...day, bytes: kept.bytes, readNumber: kept.readNumber, free };
+    } else if (day.bytes === 0 && mayBeForgotten(date, today)) {
+      if (!kept?.settled || kept.readTooLate) merged[date] = { ...day, readTooLate: true };
     }
   }
   return withoutOldest(merged);
@@ -89,7 +101,7 @@ function withoutOldest(days: Days): Days {
 /** After the clock is set back, days that were read "later" may still gain usage. */
 export function unsettleAfter(days: Days, now: number): Days {
   const reopened = Object.entries(days)
-    .filter(([, day]) => day.settled && day.readAt > now)
-    .map(([date, day]) => [date, { ...day, settled: false }] as const);
+    .filter(([, day]) => day.readAt > now)
+    .map(([date, day]) => [date, { ...day, readAt: now, settled: false }] as const);
   return reopened.length > 0 ? { ...days, ...Object.fromEntries(reopened) } : days;
 }

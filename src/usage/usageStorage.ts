@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
 import { cycleBefore, cycleOn } from '../calendar/cycle';
-import { datesIn, upToToday, type LocalDate } from '../calendar/dates';
+import { contains, upToToday, type LocalDate } from '../calendar/dates';
 import type { Moment } from '../calendar/moment';
 import type { Plan } from '../plan/plan';
 import type { Storage } from '../services';
 import { countSchema, dateSchema, instantSchema, storedJson } from '../storage/storedJson';
-import { dayRecordSchema, type DayRecord, type Days } from './days';
+import { dayRecordSchema, isNewer, nextReadNumber, type DayRecord, type Days } from './days';
 import { APP_KINDS } from './source';
 
 /** `failed` is a read that went wrong while Android still reported access as on. */
@@ -43,6 +43,8 @@ const cacheSchema = v.object({
   lastReadAt: v.nullable(instantSchema),
   lastReadIn: v.nullable(v.object({ today: dateSchema, zone: v.string() })),
   days: v.array(v.object({ date: dateSchema, cycleStart: dateSchema, ...dayRecordSchema.entries })),
+  /** Where the history's count of reads stood. A history that is past it was written later. */
+  historyAt: v.optional(countSchema),
   apps: v.array(appSchema),
   appsScope: v.nullable(appsScopeSchema),
   permission: v.picklist(['granted', 'denied']),
@@ -52,14 +54,27 @@ const cacheSchema = v.object({
 
 const historySchema = v.record(v.pipe(v.string(), v.isoDate()), dayRecordSchema);
 
-function twoCyclesOf(days: Days, plan: Plan, today: LocalDate) {
+/** This cycle and the last, and any day that would be lost because the history lacks it. */
+function daysToCache(days: Days, inHistory: Days, plan: Plan, today: LocalDate) {
   const cycle = cycleOn(plan, today);
-  return [cycleBefore(plan, cycle), cycle].flatMap((range) =>
-    datesIn(upToToday(range, today)).flatMap((date) => {
-      const day = days[date];
-      return day ? [{ date, cycleStart: range.start, ...day }] : [];
-    }),
-  );
+  const cycles = [cycleBefore(plan, cycle), upToToday(cycle, today)];
+  const cached = Object.entries(days).flatMap(([date, day]) => {
+    const own = cycles.find((range) => contains(range, date));
+    if (!own && day === inHistory[date]) return [];
+    return [{ date, cycleStart: (own ?? cycleOn(plan, date)).start, ...day }];
+  });
+  return cached.sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+function withCached(kept: Days, cached: v.InferOutput<typeof cacheSchema>): Days {
+  // A launch that could not open the cache used its read numbers again, so they no longer compare.
+  const isOvertaken = nextReadNumber(kept) > (cached.historyAt ?? Infinity);
+  const days: Record<LocalDate, DayRecord> = { ...kept };
+  for (const { date, cycleStart: _, ...day } of cached.days) {
+    const other = kept[date];
+    if (!other || (!isOvertaken && isNewer(day, other))) days[date] = day;
+  }
+  return days;
 }
 
 export function createUsageStorage(storage: Storage) {
@@ -67,13 +82,16 @@ export function createUsageStorage(storage: Storage) {
   const history = storedJson(storage, 'history', historySchema);
   const historyCopy = storedJson(storage, 'history.copy', historySchema);
   let written: Days = {};
+  let isOnlyInCopy = false;
 
   /** Today changes all the time and is in the cache, so the long history waits for another day to. */
   async function saveHistory(days: Days, today: LocalDate) {
-    if (Object.keys(days).every((date) => date === today || days[date] === written[date])) return;
+    const isKept = (date: LocalDate) => !isOnlyInCopy && days[date] === written[date];
+    if (Object.keys(days).every((date) => date === today || isKept(date))) return;
     await historyCopy.write(days);
     await history.write(days);
     written = days;
+    isOnlyInCopy = false;
   }
 
   return {
@@ -86,13 +104,9 @@ export function createUsageStorage(storage: Storage) {
         ),
         history.read(),
       ]);
-      written = kept.value ?? {};
-      const days: Record<LocalDate, DayRecord> = {
-        ...(kept.value ?? (await historyCopy.read()).value),
-      };
-      for (const { date, cycleStart: _, ...day } of cached?.days ?? []) {
-        if (day.readNumber > (days[date]?.readNumber ?? 0)) days[date] = day;
-      }
+      written = kept.value ?? (await historyCopy.read()).value ?? {};
+      isOnlyInCopy = !kept.value;
+      const days = cached ? withCached(written, cached) : written;
 
       const { lastReadAt, lastReadIn } = cached ?? {};
       const everGranted = cached?.everGranted || Object.keys(days).length > 0;
@@ -112,19 +126,21 @@ export function createUsageStorage(storage: Storage) {
     /** Never rejects: what could not be written is still in memory, and goes out with the next read. */
     async save(usage: Usage, appList: AppList | undefined, plan: Plan, today: LocalDate) {
       const { days, lastRead, access, everGranted } = usage;
-      await Promise.allSettled([
-        saveHistory(days, today),
-        cache.write({
+      // The history goes first: the cache may hold the only copy of a day that it is about to drop.
+      await saveHistory(days, today).catch(() => {});
+      await cache
+        .write({
           lastReadAt: lastRead && new Date(lastRead.now).toISOString(),
           lastReadIn: lastRead && { today: lastRead.today, zone: lastRead.zone },
-          days: twoCyclesOf(days, plan, today),
+          days: daysToCache(days, written, plan, today),
+          historyAt: nextReadNumber(written),
           apps: appList?.apps ?? [],
           appsScope: appList?.scope ?? null,
           permission: access === 'granted' ? 'granted' : 'denied',
           readFailed: access === 'failed',
           everGranted,
-        }),
-      ]);
+        })
+        .catch(() => {});
     },
   };
 }
