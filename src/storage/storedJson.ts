@@ -19,7 +19,7 @@ export interface Stored<Value> {
   damagedText?: string;
 }
 
-/** One versioned JSON value under one key. Both calls reject when the storage itself fails. */
+/** One versioned JSON value under one key. Each call rejects when the storage itself fails. */
 export function storedJson<Value>(
   storage: Storage,
   key: string,
@@ -31,6 +31,7 @@ export function storedJson<Value>(
     v.object({ version: v.literal(VERSION), data: schema }),
   );
   return {
+    text: () => storage.getItem(key),
     async read(): Promise<Stored<Value>> {
       const text = await storage.getItem(key);
       if (text === null) return {};

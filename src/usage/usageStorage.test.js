@@ -1,5 +1,5 @@
 import { memoryStorage, PLAN } from '../../test/support/phone';
-import { unsettleAfter } from './days';
+import { nextReadNumber, unsettleAfter } from './days';
 import { createUsageStorage } from './usageStorage';
 
 const TODAY = '2027-04-10';
@@ -58,13 +58,26 @@ test('a change to today alone writes only the cache', async () => {
 });
 
 describe('damage', () => {
-  test.each(['usage', 'history'])('a damaged %s loses no day, and is rebuilt', async (key) => {
-    const sound = await saved();
-    const items = { ...sound, [key]: sound[key].replace('"bytes":2', '"bytes":-2') };
-    const { days, save } = await launch(items);
-    expect(days).toEqual(DAYS);
-    await save(days);
-    expect(items).toEqual(sound);
+  test.each(['usage', 'history', 'history.copy'])(
+    'a damaged %s loses no day, and is rebuilt',
+    async (key) => {
+      const sound = await saved();
+      const items = { ...sound, [key]: sound[key].replace('"bytes":2', '"bytes":-2') };
+      const { days, save } = await launch(items);
+      expect(days).toEqual(DAYS);
+      await save(days);
+      expect(items).toEqual(sound);
+    },
+  );
+
+  test('a kill between the history and its copy leaves no trap for later damage', async () => {
+    const killed = await launch(await saved());
+    await killed.save({ ...killed.days, '2026-06-02': day(7, 2), [TODAY]: day(4, 2) });
+    const items = killed.writes[0].leaves;
+    const next = await launch(items);
+    const days = { ...next.days, [TODAY]: day(9, nextReadNumber(next.days)) };
+    await next.save(days);
+    expect((await launch({ ...items, history: '{' })).days).toEqual(days);
   });
 
   test('a damaged history whose last good copy will not open stops the load', async () => {

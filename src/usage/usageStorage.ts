@@ -82,16 +82,28 @@ export function createUsageStorage(storage: Storage) {
   const history = storedJson(storage, 'history', historySchema);
   const historyCopy = storedJson(storage, 'history.copy', historySchema);
   let written: Days = {};
-  let isOnlyInCopy = false;
+  let isCopied: boolean | undefined;
+
+  /** A kill, a failed write or damage can have left the two apart. */
+  function compareWithCopy(): Promise<boolean> {
+    return Promise.all([history.text(), historyCopy.text()]).then(
+      ([text, copy]) => text === copy,
+      () => false,
+    );
+  }
 
   /** Today changes all the time and is in the cache, so the long history waits for another day to. */
   async function saveHistory(days: Days, today: LocalDate) {
-    const isKept = (date: LocalDate) => !isOnlyInCopy && days[date] === written[date];
-    if (Object.keys(days).every((date) => date === today || isKept(date))) return;
-    await historyCopy.write(days);
+    const isKept = Object.keys(days).every(
+      (date) => date === today || days[date] === written[date],
+    );
+    if (isKept && (isCopied ??= await compareWithCopy())) return;
+    isCopied = false;
+    // The one that a launch loads goes first, or that launch would reuse the other's read numbers.
     await history.write(days);
     written = days;
-    isOnlyInCopy = false;
+    await historyCopy.write(days);
+    isCopied = true;
   }
 
   return {
@@ -105,7 +117,6 @@ export function createUsageStorage(storage: Storage) {
         history.read(),
       ]);
       written = kept.value ?? (await historyCopy.read()).value ?? {};
-      isOnlyInCopy = !kept.value;
       const days = cached ? withCached(written, cached) : written;
 
       const { lastReadAt, lastReadIn } = cached ?? {};
