@@ -27,14 +27,14 @@ function wasAnsweredSince(life, from, { day, kept, zone, plan }) {
 
 /** Why the app may hold `kept` for a day whose traffic adds up to `counted`, if it may. */
 export function exclusionFor(life, read, difference) {
-  const { day, kept, counted, zone, days } = difference;
+  const { day, kept, counted, zone } = difference;
   const end = startOf(day + 1, zone);
 
   // Nothing can be asked about such a day any more. That it is not lowered is checked apart.
   if (startOf(day, zone) < read.answeredAt - ANDROID_KEEPS) return 'forgotten by Android';
 
   // A zone change can truly lower an old day, but that looks the same as Android's forgetting.
-  const newest = Math.max(read.day, ...usedDates(days).map(dayOf));
+  const newest = Math.max(read.day, life.newestDayWithUsage);
   if (kept.total > counted.total && newest - day > TRUSTED_DAYS) return 'too old to be lowered';
 
   // The clock went back into a settled day and on again, and no launch could see and store that.

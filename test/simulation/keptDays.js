@@ -24,6 +24,9 @@ export function watchKeptDays(life) {
       for (const date in { ...before.days, ...days }) {
         if (days[date] === before.days[date]) continue;
         if (before.days[date]) check(date, before.days[date], days[date], 'in a read');
+        if (days[date]?.bytes > 0) {
+          life.newestDayWithUsage = Math.max(life.newestDayWithUsage, dayOf(date));
+        }
         const key = days[date] && keyOf(date, days[date]);
         if (!trafficCounts.has(key)) trafficCounts.set(key, life.traffic.length);
       }

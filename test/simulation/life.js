@@ -36,6 +36,8 @@ function createLife(seed, tally) {
     /** Each answer that the counters gave, and each time that the app was asked to refresh. */
     answers: [],
     looks: [],
+    /** Of all the days that the app ever held, since destroyed storage can take one away. */
+    newestDayWithUsage: 0,
     clockChangedAt: 0,
     log: [],
     failure: null,
