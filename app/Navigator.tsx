@@ -5,11 +5,12 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenBoundary } from '../components/shell/ScreenBoundary';
 import { TabBar } from '../components/shell/TabBar';
+import { AfterFirstFrame } from '../components/ui/AfterFirstFrame';
 import type { Routes, TabRoutes } from '../src/navigation/routes';
 import { useAppState, useServices } from '../src/runtime/hooks';
 import type { AppState } from '../src/runtime/state';
@@ -24,6 +25,14 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 function selectStage({ plan, everGranted }: AppState) {
   if (!plan) return 'setup';
   return everGranted ? 'ready' : 'permission';
+}
+
+function SheetLayout({ children }: PropsWithChildren) {
+  return (
+    <ScreenBoundary>
+      <AfterFirstFrame>{children}</AfterFirstFrame>
+    </ScreenBoundary>
+  );
 }
 
 function Tabs() {
@@ -43,7 +52,7 @@ function Tabs() {
 
 export function Navigator() {
   const { lifecycle } = useServices();
-  const { canvas } = useColors();
+  const { canvas, scrim } = useColors();
   const stage = useAppState(selectStage);
   const isStill = useReducedMotion();
   const container = useNavigationContainerRef<Routes>();
@@ -71,7 +80,12 @@ export function Navigator() {
         {stage === 'ready' && PAGES.map((screen) => <Stack.Screen key={screen.name} {...screen} />)}
         <Stack.Group
           navigationKey={stage}
-          screenOptions={{ presentation: 'transparentModal', animation: isStill ? 'none' : 'fade' }}
+          screenOptions={{
+            presentation: 'transparentModal',
+            animation: isStill ? 'none' : 'fade',
+            contentStyle: { backgroundColor: scrim },
+          }}
+          screenLayout={SheetLayout}
         >
           {SHEETS.map((screen) => (
             <Stack.Screen key={screen.name} {...screen} />

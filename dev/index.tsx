@@ -11,7 +11,10 @@ declare global {
   }
 }
 
+const start = performance.now();
+
 void bootPhone().then((phone) => {
+  performance.measure('boot phone', { start });
   const runtime = createRuntime(phone.services);
   window.phone = Object.assign(phone, { backgroundRefresh: runtime.refreshInBackground });
   registerRootComponent(() => <Preview runtime={runtime} />);

@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFirstFrameDrawn } from '../ui/AfterFirstFrame';
 import { CardSlice } from '../ui/Card';
 import { layout } from '../ui/layout';
-import { Header, ScreenFrame, useContentPadding, type HeaderProps } from './Screen';
+import { Header, Screen, ScreenFrame, useContentPadding, type HeaderProps } from './Screen';
 
 // Left on, the list follows a row to its new rank whenever the order changes.
 const STAY_PUT = { disabled: true };
@@ -21,6 +22,9 @@ interface Props<Item> extends HeaderProps {
 /** A screen that ends in a card of rows, of which only those near the screen are mounted. */
 export function ListScreen<Item>(props: Props<Item>) {
   const { items, keyOf, renderRow, children, footer, ...header } = props;
+  const padding = useContentPadding();
+  if (!useFirstFrameDrawn()) return <Screen {...header} />;
+
   return (
     <ScreenFrame footer={footer}>
       <FlashList
@@ -41,7 +45,7 @@ export function ListScreen<Item>(props: Props<Item>) {
         maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={useContentPadding()}
+        contentContainerStyle={padding}
       />
     </ScreenFrame>
   );

@@ -5,6 +5,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useWords } from '../../src/i18n/useWords';
 import { Button } from '../ui/Button';
 import { FullScreenState } from './FullScreenState';
+import { PausedWhenHidden } from './PausedWhenHidden';
 
 function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useWords();
@@ -23,7 +24,11 @@ function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-/** Keeps an error inside the screen that threw it. */
+/** Keeps a screen's errors and renders to itself. */
 export function ScreenBoundary({ children }: PropsWithChildren) {
-  return <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>;
+  return (
+    <PausedWhenHidden>
+      <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>
+    </PausedWhenHidden>
+  );
 }

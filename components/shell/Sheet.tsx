@@ -52,7 +52,7 @@ export function Sheet({
     );
 
   return (
-    <View style={[styles.scrim, { paddingTop: top + 12 }]}>
+    <View style={[styles.stage, { paddingTop: top + 12 }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -92,7 +92,7 @@ export function Sheet({
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,

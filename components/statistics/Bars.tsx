@@ -9,6 +9,8 @@ import { useColors } from '../../src/theme/theme';
 export const PLOT_HEIGHT = 136;
 const LEAST_BAR_HEIGHT = 2;
 const WIDEST_BAR = 16;
+// Without some room for labels, the library cuts off both ends of its line.
+const LINE_ROOM = 8;
 
 export const heightOf = (bytes: number, topBytes: number) =>
   Math.max(LEAST_BAR_HEIGHT, PLOT_HEIGHT * fractionOf(bytes, topBytes));
@@ -25,7 +27,7 @@ export const Bars = memo(function Bars({ series, width }: { series: Series; widt
   const line = targets.length === 1 ? [...targets, ...targets] : targets;
 
   return (
-    <View style={{ marginLeft: spacing / 2 }}>
+    <View style={{ marginLeft: spacing / 2 - LINE_ROOM }}>
       <BarChart
         data={Array.from({ length: slots }, (_, index) => bars[index]).map((bar) => ({
           value: heightOf(bar?.bytes ?? 0, topBytes),
@@ -38,7 +40,7 @@ export const Bars = memo(function Bars({ series, width }: { series: Series; widt
         barBorderRadius={Math.min(3, barWidth / 2)}
         spacing={spacing}
         initialSpacing={0}
-        endSpacing={0}
+        endSpacing={LINE_ROOM}
         showLine={line.length > 0}
         lineData={
           line.length > 0 ? line.map((bytes) => ({ value: heightOf(bytes, topBytes) })) : undefined
@@ -52,7 +54,7 @@ export const Bars = memo(function Bars({ series, width }: { series: Series; widt
           endIndex: Math.max(0, line.length - 1),
         }}
         hideAxesAndRules
-        yAxisLabelWidth={0}
+        yAxisLabelWidth={LINE_ROOM}
         yAxisThickness={0}
         yAxisExtraHeight={0}
         xAxisThickness={0}

@@ -6,6 +6,7 @@ import { useWords } from '../../src/i18n/useWords';
 import { useServices } from '../../src/runtime/hooks';
 import type { Series } from '../../src/statistics/series';
 import { themedStyles } from '../../src/theme/theme';
+import { AfterFirstFrame } from '../ui/AfterFirstFrame';
 import { FitText } from '../ui/FitText';
 import { useLargeText } from '../ui/LargeText';
 import { layout } from '../ui/layout';
@@ -64,7 +65,11 @@ export function Chart({ series, captions, selected, onSelect }: Props) {
           </View>
         ))}
         <View aria-hidden style={styles.drawing}>
-          {width > 0 && <Bars series={series} width={width} />}
+          {width > 0 && (
+            <AfterFirstFrame>
+              <Bars series={series} width={width} />
+            </AfterFirstFrame>
+          )}
         </View>
         <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
           <View collapsable={false} style={[StyleSheet.absoluteFill, styles.slots]}>

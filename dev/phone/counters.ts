@@ -36,17 +36,20 @@ export function createCounters(
   const mobile = (fromMs: number, toMs: number) =>
     log
       .between(Math.max(fromMs, clock.now() - RETENTION_MS), toMs)
-      .filter(({ network }) => network !== 'wifi')
-      .map((entry) => ({ ...entry, bytes: Math.round(entry.bytes) }));
+      .filter(({ network }) => network !== 'wifi');
 
-  const byUid = (fromMs: number, toMs: number): UidUsage[] =>
-    mobile(fromMs, toMs).flatMap((entry) =>
-      uidsCharged(entry).map((uid) => ({
-        uid,
-        bytes: entry.bytes,
-        foregroundBytes: entry.background ? 0 : entry.bytes,
-      })),
-    );
+  function byUid(fromMs: number, toMs: number): UidUsage[] {
+    const rows = new Map<number, UidUsage>();
+    for (const entry of mobile(fromMs, toMs)) {
+      for (const uid of uidsCharged(entry)) {
+        const row = rows.get(uid) ?? { uid, bytes: 0, foregroundBytes: 0 };
+        row.bytes += entry.bytes;
+        if (!entry.background) row.foregroundBytes += entry.bytes;
+        rows.set(uid, row);
+      }
+    }
+    return [...rows.values()];
+  }
 
   function daily(fromMs: number, toMs: number, read: typeof mobile | typeof byUid) {
     const dateAt = (ms: number) => clock.wallTime(ms).slice(0, 10);

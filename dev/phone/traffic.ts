@@ -22,7 +22,11 @@ export interface Traffic {
 
 /** Raw traffic, kept in time order so that a query costs little even over years of it. */
 export function createTrafficLog(initial: readonly Traffic[]) {
-  const timed = (traffic: Traffic) => ({ ...traffic, ms: Date.parse(traffic.at) });
+  const timed = (traffic: Traffic) => ({
+    ...traffic,
+    bytes: Math.round(traffic.bytes),
+    ms: Date.parse(traffic.at),
+  });
   const entries = initial.map(timed).sort((a, b) => a.ms - b.ms);
 
   function firstFrom(ms: number): number {

@@ -3,9 +3,11 @@ import { useStore } from 'zustand';
 
 import type { Plan } from '../plan/plan';
 import type { Runtime } from './createRuntime';
-import { selectBudget, type AppState } from './state';
+import { selectBudget, type AppState, type AppStore } from './state';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
+
+export const ScreenStoreContext = createContext<AppStore | null>(null);
 
 export function useRuntime(): Runtime {
   const runtime = use(RuntimeContext);
@@ -18,7 +20,8 @@ export function useServices() {
 }
 
 export function useAppState<Selected>(select: (state: AppState) => Selected): Selected {
-  return useStore(useRuntime().store, select);
+  const { store } = useRuntime();
+  return useStore(use(ScreenStoreContext) ?? store, select);
 }
 
 export function useBudget() {

@@ -77,8 +77,10 @@ export function useAppRows({ start, end }: DateRange) {
 export function usePeriods(date: LocalDate) {
   const { services, details } = useRuntime();
   const read = useCallback(() => {
-    const starts = PERIOD_HOURS.map((hour) => services.clock.startOfHour(date, hour));
-    return services.usage.readPeriods([...starts, services.clock.startOfHour(addDays(date, 1), 0)]);
+    const { clock, usage } = services;
+    const starts = PERIOD_HOURS.map((hour) => clock.startOfHour(date, hour));
+    const begun = starts.filter((start) => start <= clock.now());
+    return usage.readPeriods([...begun, clock.startOfHour(addDays(date, 1), 0)]);
   }, [services, date]);
   return useDetail(details.hours, singleDay(date), read);
 }
