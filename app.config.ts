@@ -32,6 +32,7 @@ const config: ExpoConfig = {
       'android.permission.FOREGROUND_SERVICE',
     ],
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-build-properties', { android: { minSdkVersion: 29 } }],
     // None of the app's languages runs right to left, so its layout must not either.

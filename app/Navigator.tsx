@@ -27,7 +27,7 @@ function selectStage({ plan, everGranted }: AppState) {
   return everGranted ? 'ready' : 'permission';
 }
 
-function SheetLayout({ children }: PropsWithChildren) {
+function OpenedByTap({ children }: PropsWithChildren) {
   return (
     <ScreenBoundary>
       <AfterFirstFrame>{children}</AfterFirstFrame>
@@ -36,15 +36,24 @@ function SheetLayout({ children }: PropsWithChildren) {
 }
 
 function Tabs() {
+  // The chart's code is the largest, so it loads while the user reads Today.
+  useEffect(() => {
+    const idle = requestIdleCallback(() => TABS.forEach(({ getComponent }) => getComponent()));
+    return () => cancelIdleCallback(idle);
+  }, []);
+
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={ScreenBoundary}
       screenOptions={{ headerShown: false }}
       detachInactiveScreens
     >
       {TABS.map((screen) => (
-        <Tab.Screen key={screen.name} {...screen} />
+        <Tab.Screen
+          key={screen.name}
+          layout={screen.name === 'Today' ? ScreenBoundary : OpenedByTap}
+          {...screen}
+        />
       ))}
     </Tab.Navigator>
   );
@@ -77,7 +86,10 @@ export function Navigator() {
         {stage === 'setup' && <Stack.Screen name="Setup" component={SetupScreen} />}
         {stage === 'permission' && <Stack.Screen name="Permission" component={PermissionScreen} />}
         {stage === 'ready' && <Stack.Screen name="Tabs" component={Tabs} />}
-        {stage === 'ready' && PAGES.map((screen) => <Stack.Screen key={screen.name} {...screen} />)}
+        {stage === 'ready' &&
+          PAGES.map((screen) => (
+            <Stack.Screen key={screen.name} layout={OpenedByTap} {...screen} />
+          ))}
         <Stack.Group
           navigationKey={stage}
           screenOptions={{
@@ -85,7 +97,7 @@ export function Navigator() {
             animation: isStill ? 'none' : 'fade',
             contentStyle: { backgroundColor: scrim },
           }}
-          screenLayout={SheetLayout}
+          screenLayout={OpenedByTap}
         >
           {SHEETS.map((screen) => (
             <Stack.Screen key={screen.name} {...screen} />

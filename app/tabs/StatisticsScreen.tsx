@@ -21,7 +21,7 @@ export default function StatisticsScreen() {
       <CycleReport
         title={t('tabs.Statistics')}
         date={(shown === 'this' ? cycle : cycleBefore(plan, cycle)).start}
-        above={
+        picker={
           <Segmented
             label={t('cycle.title')}
             options={[

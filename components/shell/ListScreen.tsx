@@ -2,10 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFirstFrameDrawn } from '../ui/AfterFirstFrame';
 import { CardSlice } from '../ui/Card';
 import { layout } from '../ui/layout';
-import { Header, Screen, ScreenFrame, useContentPadding, type HeaderProps } from './Screen';
+import { Header, ScreenFrame, useContentPadding, type HeaderProps } from './Screen';
 
 // Left on, the list follows a row to its new rank whenever the order changes.
 const STAY_PUT = { disabled: true };
@@ -23,7 +22,6 @@ interface Props<Item> extends HeaderProps {
 export function ListScreen<Item>(props: Props<Item>) {
   const { items, keyOf, renderRow, children, footer, ...header } = props;
   const padding = useContentPadding();
-  if (!useFirstFrameDrawn()) return <Screen {...header} />;
 
   return (
     <ScreenFrame footer={footer}>

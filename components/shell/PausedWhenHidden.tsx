@@ -17,7 +17,8 @@ export function PausedWhenHidden({ children }: PropsWithChildren) {
         store.subscribe(catchUp),
         services.lifecycle.onVisibilityChange((visible) => {
           appIsVisible = visible;
-          catchUp();
+          // Deferred, so that the refresh on return has begun and no stale figure passes as live.
+          void Promise.resolve().then(catchUp);
         }),
       ];
       catchUp();

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../src/i18n/useWords';
 import { SPACE, TOUCH_SIZE } from '../../src/theme/metrics';
 import { themedStyles } from '../../src/theme/theme';
-import { AfterFirstFrame } from '../ui/AfterFirstFrame';
 import { IconButton } from '../ui/Button';
 import { useBottomInset } from '../ui/keyboard';
 import { useLargeText } from '../ui/LargeText';
@@ -89,7 +88,7 @@ export function Screen({ footer, refreshControl, children, ...header }: ScreenPr
         contentContainerStyle={[layout.stack, useContentPadding()]}
       >
         <Header {...header} />
-        <AfterFirstFrame>{children}</AfterFirstFrame>
+        {children}
       </ScrollView>
     </ScreenFrame>
   );

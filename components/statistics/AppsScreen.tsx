@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { DateRange } from '../../src/calendar/dates';
 import { useWords } from '../../src/i18n/useWords';
@@ -7,7 +7,10 @@ import { useAppRows } from '../../src/usage/useDetails';
 import { ListScreen } from '../shell/ListScreen';
 import type { HeaderProps } from '../shell/Screen';
 import { Freshness } from '../today/Freshness';
+import { useFrameDrawnSince } from '../ui/AfterFirstFrame';
 import { BareIconButton } from '../ui/Button';
+import { layout } from '../ui/layout';
+import { Rise } from '../ui/Rise';
 import { SearchInput } from '../ui/SearchInput';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Spinner } from '../ui/Spinner';
@@ -17,6 +20,8 @@ import { DetailState } from './DetailState';
 interface Props extends HeaderProps {
   subtitle: string;
   range: DateRange;
+  /** A control that picks the range. It stays while the report under it is replaced. */
+  picker?: ReactNode;
   /** Leaves the list out, for days that are known to hold nothing. */
   withoutApps?: boolean;
 }
@@ -24,6 +29,7 @@ interface Props extends HeaderProps {
 /** A report on some days that ends in their apps. A search puts the report away to make room. */
 export function AppsScreen({
   range,
+  picker,
   withoutApps,
   subtitle,
   children,
@@ -33,7 +39,9 @@ export function AppsScreen({
   const apps = useAppRows(range);
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
-  const rows = withoutApps ? [] : searchApps(apps.value ?? [], query ?? '');
+  const isReady = useFrameDrawnSince(range.start);
+  const showsApps = isReady && !withoutApps;
+  const rows = showsApps ? searchApps(apps.value ?? [], query ?? '') : [];
 
   return (
     <ListScreen
@@ -45,8 +53,9 @@ export function AppsScreen({
       keyOf={(row) => String(row.uid)}
       renderRow={(row) => <AppUsageRow testID="app-row" row={row} date={range.start} />}
     >
-      {!isSearching && children}
-      {!withoutApps && (
+      {!isSearching && picker}
+      {!isSearching && isReady && <Rise style={layout.stack}>{children}</Rise>}
+      {showsApps && (
         <>
           <SectionTitle title={t('apps.title')}>
             {apps.status === 'loading' && rows.length > 0 && <Spinner />}

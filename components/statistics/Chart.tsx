@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -33,6 +33,7 @@ export function Chart({ series, captions, selected, onSelect }: Props) {
   const isLargeText = useLargeText();
   const [width, setWidth] = useState(0);
   const { bars, topBytes } = series;
+  const drawnSeries = useDeferredValue(series);
   const slot = width / series.slots;
 
   function select(wanted: number) {
@@ -67,7 +68,7 @@ export function Chart({ series, captions, selected, onSelect }: Props) {
         <View aria-hidden style={styles.drawing}>
           {width > 0 && (
             <AfterFirstFrame>
-              <Bars series={series} width={width} />
+              <Bars series={drawnSeries} width={width} />
             </AfterFirstFrame>
           )}
         </View>

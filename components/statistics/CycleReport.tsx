@@ -64,11 +64,11 @@ interface Props {
   title: string;
   /** Any day of the cycle. */
   date: LocalDate;
-  above?: ReactNode;
+  picker?: ReactNode;
   below?: ReactNode;
 }
 
-export function CycleReport({ title, date, above, below }: Props) {
+export function CycleReport({ title, date, picker, below }: Props) {
   const { t, format } = useWords();
   const { navigate } = useNavigation();
   const stats = useCycleStats(date);
@@ -79,6 +79,7 @@ export function CycleReport({ title, date, above, below }: Props) {
       title={title}
       subtitle={format.dates(stats.cycle)}
       range={stats.cycle}
+      picker={picker}
       withoutApps={isEmpty}
       action={
         !isEmpty && (
@@ -90,7 +91,6 @@ export function CycleReport({ title, date, above, below }: Props) {
         )
       }
     >
-      {above}
       {isEmpty ? <NoData /> : <Figures stats={stats} />}
       {below}
     </AppsScreen>

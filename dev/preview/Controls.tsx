@@ -39,7 +39,7 @@ function Group({ title, chips }: { title: string; chips: Chip[] }) {
 export function Controls() {
   const { phone } = window;
   const state = useStore(phone.state);
-  const time = usePhoneTime().replace('T', ' ');
+  const time = usePhoneTime().wallTime.replace('T', ' ');
 
   /** As if the user came back to the app after the change. */
   const then = (change: () => void) => () => {

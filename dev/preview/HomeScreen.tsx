@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { layout } from '../../components/ui/layout';
 import { Tappable } from '../../components/ui/Tappable';
 import { WidgetPreview } from '../../components/widgets/WidgetPreview';
-import { momentOf } from '../../src/calendar/moment';
 import { RADIUS } from '../../src/theme/metrics';
 import { useSystemScheme } from '../../src/theme/theme';
 import { usePhoneTime } from './usePhoneTime';
@@ -14,15 +13,14 @@ export function HomeScreen() {
   const { phone } = window;
   const { snapshot } = useStore(phone.state);
   const scheme = useSystemScheme();
-  usePhoneTime();
-  const moment = momentOf(phone.services.clock);
+  const { now, zone } = usePhoneTime();
 
   return (
     <LinearGradient colors={['#6B8AA8', '#38495F']} style={[layout.stack, styles.wallpaper]}>
       {snapshot &&
         (['ring', 'overview'] as const).map((kind) => (
           <Tappable key={kind} testID={`widget-${kind}`} onPress={phone.tapWidget}>
-            <WidgetPreview {...{ kind, snapshot, scheme }} {...moment} />
+            <WidgetPreview {...{ kind, snapshot, scheme, now, zone }} />
           </Tappable>
         ))}
     </LinearGradient>

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -8,6 +8,7 @@ import type { Runtime } from '../../src/runtime/createRuntime';
 import { RuntimeContext } from '../../src/runtime/hooks';
 import { colorsFor } from '../../src/theme/colors';
 import { ColorsContext, themedStyles, useSystemScheme } from '../../src/theme/theme';
+import './hiddenScreens.css';
 import { SidePanel } from './SidePanel';
 import { SystemBars } from './SystemBars';
 import { SystemScreen } from './SystemScreen';
@@ -25,7 +26,7 @@ function Desk({ runtime }: { runtime: Runtime }) {
     <View style={[layout.fill, isFramed && styles.desk]}>
       <View style={isFramed ? styles.frame : layout.fill}>
         <SafeAreaInsetsContext value={isFramed ? EDGE_TO_EDGE : NO_INSETS}>
-          <View style={systemScreen ? styles.away : layout.fill}>
+          <View style={[StyleSheet.absoluteFill, { display: systemScreen ? 'none' : 'flex' }]}>
             <App runtime={runtime} />
           </View>
           {systemScreen && <SystemScreen screen={systemScreen} />}
@@ -68,5 +69,4 @@ const useStyles = themedStyles((colors) => ({
     borderColor: '#0A0C0D',
     boxShadow: `0 18px 50px ${colors.shadow}`,
   },
-  away: { display: 'none' },
 }));

@@ -9,7 +9,7 @@ import { usePhoneTime } from './usePhoneTime';
 
 export function SystemBars() {
   const colors = colorsFor('lagoon', useScheme());
-  const time = usePhoneTime().slice(11);
+  const time = usePhoneTime().wallTime.slice(11);
   return (
     <ColorsContext value={colors}>
       <View aria-hidden style={[layout.tightRow, styles.status]}>

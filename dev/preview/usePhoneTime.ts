@@ -1,16 +1,22 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
-function onTick(listener: () => void) {
-  const timer = setInterval(listener, 5000);
-  const unsubscribe = window.phone.state.subscribe(listener);
-  return () => {
-    clearInterval(timer);
-    unsubscribe();
-  };
+import { momentOf } from '../../src/calendar/moment';
+
+function readTime() {
+  const { clock } = window.phone.services;
+  return { ...momentOf(clock), wallTime: clock.wallTime(clock.now()) };
 }
 
-/** The phone's wall clock, as `YYYY-MM-DDTHH:mm`. */
-export function usePhoneTime(): string {
-  const { clock } = window.phone.services;
-  return useSyncExternalStore(onTick, () => clock.wallTime(clock.now()));
+export function usePhoneTime() {
+  const [time, setTime] = useState(readTime);
+  useEffect(() => {
+    const tick = () => setTime(readTime());
+    const timer = setInterval(tick, 5000);
+    const unsubscribe = window.phone.state.subscribe(tick);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, []);
+  return time;
 }

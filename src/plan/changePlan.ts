@@ -31,6 +31,8 @@ export function changePlan(before: Plan | null, change: PlanChange, { now, today
   const plan = v.parse(planSchema, { createdAt: updatedAt, ...before, ...change, updatedAt });
 
   if (freeListOf(plan) !== freeListOf(before)) plan.freeListId = Math.max(now, plan.freeListId + 1);
+  // The same array, so that an unrelated edit does not render every app row again.
+  else if (before) plan.freeApps = before.freeApps;
   if (!before) return plan;
 
   if (plan.amountBytes !== before.amountBytes) {

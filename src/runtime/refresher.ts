@@ -14,6 +14,7 @@ interface Request {
   depth: ReadDepth;
   /** A later request can share this one only while they would ask the same thing. */
   basis: unknown[];
+  askedAt: number;
   done: Promise<void>;
 }
 
@@ -95,10 +96,11 @@ export function createRefresher(services: Services, store: AppStore, onRead: () 
   }
 
   return function refresh(depth: ReadDepth = 'routine'): Promise<void> {
-    const { plan, today, zone } = lookAround(services, store);
+    const { plan, today, zone, now } = lookAround(services, store);
     const basis = [plan, today, zone];
     if (
       shareable &&
+      shareable.askedAt <= now &&
       shallow(shareable.basis, basis) &&
       READ_DEPTHS.indexOf(shareable.depth) >= READ_DEPTHS.indexOf(depth)
     ) {
@@ -106,10 +108,18 @@ export function createRefresher(services: Services, store: AppStore, onRead: () 
     }
 
     const stopSharing = () => {
-      if (shareable === request) shareable = null;
+      if (shareable !== request) return;
+      shareable = null;
+      store.setState({ awaitsTotals: false });
     };
-    const request: Request = { depth, basis, done: enqueue(() => run(depth, stopSharing)) };
+    const request: Request = {
+      depth,
+      basis,
+      askedAt: now,
+      done: enqueue(() => run(depth, stopSharing)),
+    };
     shareable = request;
+    if (depth !== 'background') store.setState({ awaitsTotals: true });
     return request.done;
   };
 }

@@ -27,6 +27,8 @@ export interface AppState extends Usage, Surroundings {
   planUnreadable: boolean;
   preferences: Preferences;
   reading: boolean;
+  /** Whether the open app is waiting for new totals, which its details should not run ahead of. */
+  awaitsTotals: boolean;
   /** Whether this launch made the last read, with no refusal or failure since. */
   readThisLaunch: boolean;
   /** The first day that the last read brought up to date. Unsettled ones before it may be short. */
@@ -58,6 +60,7 @@ export function createAppStore(services: Services): AppStore {
     access: 'denied',
     everGranted: false,
     reading: false,
+    awaitsTotals: false,
     readThisLaunch: false,
     readFrom: null,
     fullReads: 0,

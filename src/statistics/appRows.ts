@@ -16,7 +16,12 @@ export interface AppRow extends Omit<AppUsage, 'kind'> {
 }
 
 /** The list as it is shown: every row named, and the rest of the device total as a row of its own. */
-export function appRowsOf({ apps, scope }: AppList, plan: Plan, today: LocalDate, { t }: Words) {
+export function appRowsOf(
+  { apps, scope }: AppList,
+  freeApps: Plan['freeApps'],
+  today: LocalDate,
+  { t }: Words,
+) {
   const remainder = scope.deviceBytes - totalBytes(apps);
   const rows: Omit<AppRow, 'fraction' | 'free'>[] = [...apps];
   if (remainder > 0) {
@@ -39,6 +44,6 @@ export function appRowsOf({ apps, scope }: AppList, plan: Plan, today: LocalDate
       ...row,
       label: row.label.trim() || row.packageName || t(`apps.kind.${row.kind}`, { number: row.uid }),
       fraction: fractionOf(row.bytes, whole),
-      free: isFreeApp(plan, row.packageName),
+      free: isFreeApp({ freeApps }, row.packageName),
     }));
 }

@@ -6,7 +6,6 @@ import { addDays, singleDay, upToToday, type DateRange, type LocalDate } from '.
 import { midnightsOf } from '../calendar/moment';
 import { useWords } from '../i18n/useWords';
 import { useAppState, usePlan, useRuntime, useToday } from '../runtime/hooks';
-import { selectIsLive } from '../runtime/state';
 import { appRowsOf } from '../statistics/appRows';
 import { deviceBytesIn, mayBeForgotten } from './days';
 import { rangeKey } from './details';
@@ -22,38 +21,38 @@ export interface Detail<Value> {
 }
 
 /**
- * Reads a detail of some days while its screen is in front. It waits for live totals and asks again
- * only when they change, so an unchanged phone costs no query.
+ * Reads a detail of some days when its screen comes to the front, and after each of the open app's
+ * refreshes. It is read again only if the device total for those days has changed.
  */
 function useDetail<Value>(
   lookup: Lookup<Value>,
-  range: DateRange,
+  { start, end }: DateRange,
   read: (deviceBytes: number) => Promise<Value>,
   subject = '',
 ): Detail<Value> {
-  const key = useAppState(({ zone }) => rangeKey(range, zone) + subject);
-  const deviceBytes = useAppState(({ days, today }) =>
-    deviceBytesIn(days, upToToday(range, today)),
-  );
-  const revision = useAppState(({ fullReads }) => `${deviceBytes} ${fullReads}`);
-  const isForgotten = useAppState(({ today }) => mayBeForgotten(addDays(range.end, -1), today));
-  const canAsk = useAppState(selectIsLive) && !isForgotten;
+  const { store } = useRuntime();
+  const key = useAppState(({ zone }) => rangeKey({ start, end }, zone) + subject);
+  const isForgotten = useAppState(({ today }) => mayBeForgotten(addDays(end, -1), today));
+  const canAsk = useAppState(({ awaitsTotals }) => !awaitsTotals) && !isForgotten;
   const answer = useStore(lookup.answers, (answers) => answers[key]);
 
   const ask = useCallback(() => {
-    if (canAsk) void lookup.ask(key, revision, () => read(deviceBytes));
-  }, [canAsk, lookup, key, revision, read, deviceBytes]);
+    const { days, today, fullReads, awaitsTotals, readThisLaunch } = store.getState();
+    if (!canAsk || awaitsTotals || !readThisLaunch) return;
+    const deviceBytes = deviceBytesIn(days, upToToday({ start, end }, today));
+    void lookup.ask(key, `${deviceBytes} ${fullReads}`, () => read(deviceBytes));
+  }, [store, canAsk, lookup, key, start, end, read]);
   useFocusEffect(ask);
 
-  if (isForgotten) return { status: 'forgotten', retry: ask };
-  const status = answer?.revision === revision ? answer.status : 'loading';
-  return { status, value: answer?.value, retry: ask };
+  return isForgotten
+    ? { status: 'forgotten', retry: ask }
+    : { status: 'loading', ...answer, retry: ask };
 }
 
 export function useAppRows({ start, end }: DateRange) {
   const { services, details } = useRuntime();
   const words = useWords();
-  const plan = usePlan();
+  const { freeApps } = usePlan();
   const today = useToday();
 
   const read = useCallback(
@@ -68,8 +67,8 @@ export function useAppRows({ start, end }: DateRange) {
   );
   const { value: list, ...detail } = useDetail(details.apps, { start, end }, read);
   const value = useMemo(
-    () => list && appRowsOf(list, plan, today, words),
-    [list, plan, today, words],
+    () => list && appRowsOf(list, freeApps, today, words),
+    [list, freeApps, today, words],
   );
   return { ...detail, value };
 }

@@ -20,7 +20,7 @@ async function launch(phone) {
   const { act, render } = require('@testing-library/react-native/pure');
   jest.setSystemTime(now);
   const screen = render(require('react').createElement(Root));
-  await act(() => settle(1000));
+  for (let frame = 0; frame < 4; frame++) await act(() => settle(17));
   return { screen, splash };
 }
 

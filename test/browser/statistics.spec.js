@@ -101,5 +101,9 @@ test('of 500 apps, only the rows near the screen are mounted', async ({ page, us
     await page.mouse.wheel(0, 100_000);
     await expect(user.text('App number 500.')).toBeInViewport({ timeout: 1000 });
   }).toPass();
-  expect(await user.shown('app-row').count()).toBeLessThan(40);
+  await user.press('App number 500.');
+  await expect(user.shown('chosen-bar')).toBeVisible();
+  expect(await page.getByTestId('app-row').count()).toBeLessThan(40);
+  await user.press(/^Back$/);
+  await expect(user.text('App number 500.')).toBeInViewport();
 });

@@ -16,8 +16,8 @@ export async function after(action, ms = 0) {
     action?.();
     await settle(ms);
   });
-  // What that rendered may have asked for more.
-  for (let round = 0; round < 3; round++) await act(() => settle());
+  // A screen fills in over a few frames.
+  for (let frame = 0; frame < 4; frame++) await act(() => settle(17));
 }
 
 export const wait = (ms) => after(undefined, ms);

@@ -13,3 +13,7 @@ for (const name of [
 ]) {
   delete Intl[name];
 }
+
+// React Native has these, but its Jest preset does not.
+global.requestIdleCallback = (callback) => setTimeout(callback);
+global.cancelIdleCallback = (timer) => clearTimeout(timer);
