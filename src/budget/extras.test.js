@@ -79,6 +79,11 @@ describe('rollover', () => {
     expect(carried(raisedOn('2027-03-31'), { '2027-03-01': 15 })).toBe(45);
   });
 
+  test('goes by today’s amount after an edit that was made under a wrong, later clock', () => {
+    const lowered = changePlan(plan, { amountBytes: 10 * GB }, noonOf('2027-06-11'));
+    expect(carried(lowered, { '2027-04-01': 1 }, '2027-05-02')).toBe(9);
+  });
+
   test('does not carry an amount that was mistyped at setup', () => {
     const mistyped = { ...plan, amountBytes: 300 * GB, createdAt: '2027-04-01T09:00:00.000Z' };
     const corrected = changePlan(mistyped, { amountBytes: 30 * GB }, noonOf('2027-04-01'));

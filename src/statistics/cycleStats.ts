@@ -1,6 +1,5 @@
 import { sumOf, totalBytes } from '../amounts/units';
 import { ledgerOf, type Ledger, type LedgerDay } from '../budget/ledger';
-import { amountAtEndOf } from '../budget/rollover';
 import { cycleBefore, cycleOn, type Cycle } from '../calendar/cycle';
 import { addDays, contains, type LocalDate } from '../calendar/dates';
 import type { Plan } from '../plan/plan';
@@ -20,6 +19,12 @@ export interface CycleStats extends Ledger {
   partlyRecorded: boolean;
 }
 
+/** The plan amount when a cycle ended. Cycles from before Setup can only go by today's. */
+function amountAtEndOf(plan: Plan, { end }: Cycle, today: LocalDate): number {
+  const replaced = plan.earlierAmounts.find(({ until }) => end <= until && until <= today);
+  return replaced && end > plan.createdAt ? replaced.bytes : plan.amountBytes;
+}
+
 /** The figures of the cycle that holds `date`, be it this one or one that has ended. */
 export function cycleStatsOf(
   plan: Plan,
@@ -30,7 +35,7 @@ export function cycleStatsOf(
   const range = cycleOn(plan, date);
   const isCurrent = contains(range, today);
   const cycle = cycleOn(plan, isCurrent ? today : addDays(range.end, -1));
-  const amountBytes = isCurrent ? plan.amountBytes : amountAtEndOf(plan, cycle);
+  const amountBytes = amountAtEndOf(plan, cycle, today);
   const ledger = ledgerOf({ ...plan, amountBytes }, days, cycle);
 
   const elapsed = ledger.ledgerDays.slice(0, cycle.elapsedDays);

@@ -44,7 +44,9 @@ function carriedInto(plan, countOn, cycle, isLastCycleOnRecord) {
   if (overwritten) return overwritten.bytes;
   if (!isLastCycleOnRecord) return 0;
 
-  const replaced = plan.earlierAmounts.find(({ until }) => dayOf(until) >= cycle.first);
+  const replaced = plan.earlierAmounts.find(
+    ({ until }) => dayOf(until) >= cycle.first && dayOf(until) <= cycle.last,
+  );
   const inForce = replaced?.bytes ?? plan.amountBytes;
   // No amount is known from before Setup, and in doubt the app promises less.
   const endedBeforeSetup = cycle.first <= dayOf(plan.createdAt.slice(0, 10));
