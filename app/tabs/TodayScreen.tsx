@@ -14,6 +14,7 @@ import {
 } from '../../components/today/Prompts';
 import { QuickActions } from '../../components/today/QuickActions';
 import { TopApps } from '../../components/today/TopApps';
+import { AfterFirstFrame } from '../../components/ui/AfterFirstFrame';
 import { layout } from '../../components/ui/layout';
 import { Rise } from '../../components/ui/Rise';
 import { Caption } from '../../components/ui/Text';
@@ -29,7 +30,7 @@ function Figures() {
       <Hero budget={budget} />
       {!budget && <Caption centered>{t('freshness.reading')}</Caption>}
       {budget && (
-        <>
+        <AfterFirstFrame>
           <Rise>
             <QuickActions />
           </Rise>
@@ -43,7 +44,7 @@ function Figures() {
             <TopApps />
             <WidgetsAndAlertsPrompt />
           </Rise>
-        </>
+        </AfterFirstFrame>
       )}
     </>
   );

@@ -19,14 +19,14 @@ const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
   { name: 'Statistics', icon: 'bar-chart-outline' },
   { name: 'Settings', icon: 'settings-outline' },
 ];
-const TAB_PERCENT = 100 / TABS.length;
+const TAB_WIDTH = 94;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useWords();
   const { device } = useServices();
-  const position = useEased(state.index, 'slide');
-  const slide = useAnimatedStyle(() => ({ left: `${position.get() * TAB_PERCENT}%` }));
+  const offset = useEased(state.index * TAB_WIDTH, 'slide');
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   if (useKeyboardShown()) return null;
 
   return (
@@ -64,19 +64,18 @@ const useStyles = themedStyles((colors) => ({
   capsule: {
     position: 'absolute',
     alignSelf: 'center',
-    width: 292,
     padding: 4,
     borderRadius: RADIUS.round,
     backgroundColor: colors.tabBar,
     boxShadow: `0 4px 14px ${colors.shadow}`,
   },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, minHeight: 56, gap: 1, paddingHorizontal: 11, paddingVertical: 6 },
+  tab: { width: TAB_WIDTH, minHeight: 56, gap: 1, paddingHorizontal: 11, paddingVertical: 6 },
   selection: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: `${TAB_PERCENT}%`,
+    width: TAB_WIDTH,
     borderRadius: RADIUS.round,
     backgroundColor: colors.tabSelection,
   },
