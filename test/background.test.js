@@ -190,6 +190,24 @@ describe('alerts, with the app closed,', () => {
     expect(sent(phone)).toEqual(['nearPlan', 'nearPlan']);
   });
 
+  test('about the plan come again for a pack that was renewed on the day it ran out', async () => {
+    const pack = { days: 28, renewsOn: '2027-04-01', confirmedOn: '2027-04-01' };
+    const phone = phoneWithAlerts(['planUsedUp'], { plan: { pack } });
+    await spend(phone, '2027-04-20T12:00', 29 * GB);
+    const runtime = await spend(phone, '2027-04-21T12:00', 2 * GB);
+    await runtime.savePlan({ pack: { ...pack, renewsOn: '2027-04-21' } });
+    await settle();
+    await spend(phone, '2027-05-10T12:00', 29 * GB);
+    expect(sent(phone)).toEqual(['planUsedUp', 'planUsedUp']);
+  });
+
+  test('do not go on about a target of nothing once the plan is used up', async () => {
+    const phone = phoneWithAlerts(ALL_ALERTS, { plan: {} });
+    await spend(phone, '2027-04-10T12:00', 31 * GB);
+    await spend(phone, '2027-04-11T12:00', MB);
+    expect(sent(phone)).toEqual(['planUsedUp']);
+  });
+
   test('wait for notifications to be allowed', async () => {
     const phone = phoneWithAlerts(['overTarget'], { allowsNotifications: false });
     await spend(phone, '2027-04-10T12:00', 2 * GB);

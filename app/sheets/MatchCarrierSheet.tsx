@@ -9,7 +9,7 @@ import type { Budget } from '../../src/budget/budget';
 import { matchCarrier } from '../../src/budget/carrierMatch';
 import { cycleOn } from '../../src/calendar/cycle';
 import { useWords } from '../../src/i18n/useWords';
-import { entriesIn, withoutEntry } from '../../src/plan/entries';
+import { latestIn, withoutEntry } from '../../src/plan/entries';
 import { CARRIER_FIGURES } from '../../src/plan/plan';
 import { useBudget, usePlan, useRuntime, useToday } from '../../src/runtime/hooks';
 import { selectBudget } from '../../src/runtime/state';
@@ -20,7 +20,7 @@ export default function MatchCarrierSheet() {
   const plan = usePlan();
   const today = useToday();
   const budget = useBudget();
-  const [earlier] = useState(entriesIn(plan.carrierMatches, cycleOn(plan, today)).at(-1));
+  const [earlier] = useState(latestIn(plan.carrierMatches, cycleOn(plan, today)));
   const [figure, setFigure] = useState(earlier?.figure ?? 'left');
   // It starts empty even over an earlier match, whose figure the carrier has moved on from.
   const amount = useAmountInput(undefined, { allowZero: true });

@@ -1,16 +1,18 @@
 import { ChangeSheet } from '../../components/extras/ChangeSheet';
+import { withPackRenewed } from '../../src/budget/rollover';
 import { useWords } from '../../src/i18n/useWords';
-import { usePlan, useToday } from '../../src/runtime/hooks';
+import { useDays, usePlan, useToday } from '../../src/runtime/hooks';
 
 export default function PackRenewedSheet() {
   const { t, format } = useWords();
-  const { pack } = usePlan();
+  const plan = usePlan();
+  const days = useDays();
   const today = useToday();
   return (
     <ChangeSheet
       title={t('pack.renewedToday')}
       intro={t('pack.intro')}
-      change={pack && { pack: { ...pack, renewsOn: today, confirmedOn: today } }}
+      change={withPackRenewed(plan, days, today)}
       explain={({ cycle }) => t('renewal.next', { date: format.date(cycle.end) })}
     />
   );

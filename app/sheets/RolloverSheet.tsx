@@ -8,7 +8,7 @@ import { LIMIT_BYTES } from '../../src/amounts/units';
 import { unusedBefore } from '../../src/budget/rollover';
 import { cycleOn } from '../../src/calendar/cycle';
 import { useWords } from '../../src/i18n/useWords';
-import { entriesIn, nextEntryId, roomFor, withCarried } from '../../src/plan/entries';
+import { latestIn, nextEntryId, roomFor, withCarried } from '../../src/plan/entries';
 import { useAppState, usePlan, useToday } from '../../src/runtime/hooks';
 
 export default function RolloverSheet() {
@@ -18,7 +18,7 @@ export default function RolloverSheet() {
   const cycle = cycleOn(plan, today);
   const unused = useAppState(({ days }) => unusedBefore(plan, days, cycle));
   const [rollover, setRollover] = useState(plan.rollover);
-  const own = entriesIn(plan.carriedOverrides, cycle).at(-1);
+  const own = latestIn(plan.carriedOverrides, cycle);
   const amount = useAmountInput(own?.bytes, { allowZero: true });
 
   const isAutomatic = !rollover || amount.field.value.trim() === '';

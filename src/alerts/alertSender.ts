@@ -4,7 +4,14 @@ import type { Budget } from '../budget/budget';
 import type { Words } from '../i18n/words';
 import type { Services } from '../services';
 import { dateSchema, storedJson } from '../storage/storedJson';
-import { ALERT_KINDS, alertText, dueAlert, type AlertKind, type AlertLog } from './alerts';
+import {
+  ALERT_KINDS,
+  alertText,
+  dueAlert,
+  periodStartOf,
+  type AlertKind,
+  type AlertLog,
+} from './alerts';
 
 /** A graver alert takes down the one that it makes untrue. */
 const REPLACES: Partial<Record<AlertKind, AlertKind>> = {
@@ -24,7 +31,7 @@ export function createAlertSender({ storage, notifier, clock }: Services) {
 
     // Sent before it is logged: a kill in between repeats an alert, where the other order loses one.
     await notifier.schedule(due.kind, clock.now(), alertText(due.kind, budget, words));
-    for (const kind of due.crossed) log[kind] = budget.today.date;
+    for (const kind of due.crossed) log[kind] = periodStartOf(kind, budget);
     await stored.write(log);
 
     const replaced = REPLACES[due.kind];

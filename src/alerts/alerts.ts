@@ -1,12 +1,12 @@
 import type { Budget } from '../budget/budget';
-import { contains, singleDay, type LocalDate } from '../calendar/dates';
+import type { LocalDate } from '../calendar/dates';
 import type { Words } from '../i18n/words';
 
 /** From the mildest to the gravest. */
 export const ALERT_KINDS = ['nearTarget', 'overTarget', 'nearPlan', 'planUsedUp'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
-/** The day on which each alert last fired, or was outranked by one that did. */
+/** The day or cycle in which each alert last fired, or was outranked by one that did. */
 export type AlertLog = Partial<Record<AlertKind, LocalDate>>;
 
 const IS_CROSSED: Record<AlertKind, (budget: Budget) => boolean> = {
@@ -20,14 +20,20 @@ const IS_CROSSED: Record<AlertKind, (budget: Budget) => boolean> = {
 
 export const isDaily = (kind: AlertKind) => kind === 'nearTarget' || kind === 'overTarget';
 
+export function periodStartOf(kind: AlertKind, { today, cycle }: Budget): LocalDate {
+  return isDaily(kind) ? today.date : cycle.start;
+}
+
 /** The gravest alert that is due, with every line that is crossed along with it. */
 export function dueAlert(budget: Budget, switchedOn: readonly AlertKind[], log: AlertLog) {
-  const crossed = ALERT_KINDS.filter((kind) => IS_CROSSED[kind](budget));
-  const kind = crossed.findLast((candidate) => {
-    const firedOn = log[candidate];
-    const period = isDaily(candidate) ? singleDay(budget.today.date) : budget.cycle;
-    return switchedOn.includes(candidate) && !(firedOn && contains(period, firedOn));
-  });
+  // Once the plan is used up, passing a target of nothing is no news.
+  const hasTarget = budget.today.targetBytes > 0 || budget.standing !== 'planUsedUp';
+  const crossed = ALERT_KINDS.filter(
+    (kind) => (hasTarget || !isDaily(kind)) && IS_CROSSED[kind](budget),
+  );
+  const kind = crossed.findLast(
+    (each) => switchedOn.includes(each) && log[each] !== periodStartOf(each, budget),
+  );
   return kind ? { kind, crossed } : null;
 }
 

@@ -1,7 +1,7 @@
 import { sumOf } from '../amounts/units';
 import type { Cycle } from '../calendar/cycle';
 import { datesIn, type LocalDate } from '../calendar/dates';
-import { entriesIn } from '../plan/entries';
+import { latestIn } from '../plan/entries';
 import type { Plan } from '../plan/plan';
 import type { Days } from '../usage/days';
 
@@ -18,7 +18,7 @@ export interface DayUse {
 
 /** What counts against the plan on each day of a cycle, up to the day that it is seen from. */
 export function dailyUseOf(plan: Plan, days: Days, cycle: Cycle): DayUse[] {
-  const match = entriesIn(plan.carrierMatches, cycle).at(-1);
+  const match = latestIn(plan.carrierMatches, cycle);
   let countedBefore = 0;
 
   return datesIn(cycle).map((date, index) => {

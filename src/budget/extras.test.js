@@ -1,10 +1,11 @@
 import { budgetWith, daysWith, entry, noonOf, planWith } from '../../test/support/engine';
 import { GB } from '../amounts/units';
-import { changePlan } from '../plan/changePlan';
+import { changePlan, clearsCarrierMatch } from '../plan/changePlan';
 import { withCarried } from '../plan/entries';
 import { budgetOf } from './budget';
 import { matchCarrier } from './carrierMatch';
 import { bigDayOutlook } from './preview';
+import { withFreeApps, withPackRenewed } from './rollover';
 
 const gb = (bytes) => Number((bytes / GB).toFixed(4));
 const target = (...args) => gb(budgetWith(...args).today.targetBytes);
@@ -93,6 +94,28 @@ describe('rollover', () => {
   test('is worked out anew when the renewal day is edited', () => {
     const moved = changePlan(plan, { renewalDay: 10 }, noonOf('2027-04-12'));
     expect(carried(moved, { '2027-03-01': 15, '2027-04-05': 4 }, '2027-04-12')).toBe(26);
+  });
+
+  test.each([
+    ['late', '2027-04-21'],
+    ['early', '2027-04-10'],
+  ])('is what the real pack left when the next one is paid for %s', (_, today) => {
+    const prepaid = {
+      ...plan,
+      pack: { days: 28, renewsOn: '2027-03-20', confirmedOn: '2027-03-20' },
+    };
+    const usage = { '2027-03-01': 1, '2027-03-15': 9, '2027-03-21': 28 };
+    const change = withPackRenewed(prepaid, daysWith(usage), today);
+    expect(carried(changePlan(prepaid, change, noonOf(today)), usage, today)).toBe(2);
+  });
+
+  test('keeps to what the carrier said last cycle when the free apps change', () => {
+    const match = { ...entry(1, '2027-03-30', 2), figure: 'left', gapBytes: 18 * GB };
+    const matched = { ...plan, carrierMatches: [match] };
+    const usage = { '2027-03-01': [10, 1] };
+    const change = withFreeApps(matched, daysWith(usage), '2027-04-03', freeApps);
+    expect(clearsCarrierMatch(matched, change, noonOf('2027-04-03'))).toBe(true);
+    expect(carried(changePlan(matched, change, noonOf('2027-04-03')), usage, '2027-04-03')).toBe(2);
   });
 
   test('can be overwritten, for this cycle only', () => {

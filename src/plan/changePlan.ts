@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { totalBytes } from '../amounts/units';
-import { cycleOn } from '../calendar/cycle';
+import { cycleBefore, cycleOn } from '../calendar/cycle';
 import { contains, type LocalDate } from '../calendar/dates';
 import type { Moment } from '../calendar/moment';
 import { entriesIn } from './entries';
@@ -22,7 +22,13 @@ function basisOf(plan: Plan, match: CarrierMatch, today: LocalDate): string {
   const carried =
     plan.rollover && entriesIn(plan.carriedOverrides, cycle).map(({ bytes }) => bytes);
   const allowance = contains(cycle, today) && [plan.amountBytes, carried];
-  return JSON.stringify([cycle, freeListOf(plan), totalBytes(earlierTopUps), allowance]);
+  const isRecounted = cycle.start >= cycleBefore(plan, cycleOn(plan, today)).start;
+  return JSON.stringify([
+    cycle,
+    isRecounted && freeListOf(plan),
+    totalBytes(earlierTopUps),
+    allowance,
+  ]);
 }
 
 /** The plan after a change. Throws rather than make one that could not be read back. */
@@ -48,9 +54,9 @@ export function changePlan(before: Plan | null, change: PlanChange, { now, today
   return plan;
 }
 
-/** Whether a change takes today's carrier match away as a side effect. */
+/** Whether a change takes a carrier match away as a side effect. */
 export function clearsCarrierMatch(before: Plan, change: PlanChange, moment: Moment): boolean {
   const kept = changePlan(before, change, moment).carrierMatches.map(({ id }) => id);
   const wanted = change.carrierMatches ?? before.carrierMatches;
-  return entriesIn(wanted, cycleOn(before, moment.today)).some(({ id }) => !kept.includes(id));
+  return wanted.some(({ id }) => !kept.includes(id));
 }

@@ -15,6 +15,11 @@ export function entriesIn<Item extends Entry>(entries: readonly Item[], range: D
   return entries.filter(({ date }) => contains(range, date));
 }
 
+/** For the kinds of which a cycle has one. An edited renewal can put two into the same cycle. */
+export function latestIn<Item extends Entry>(entries: readonly Item[], range: DateRange) {
+  return entriesIn(entries, range).at(-1);
+}
+
 export function entriesOutside<Item extends Entry>(entries: readonly Item[], range: DateRange) {
   return entries.filter(({ date }) => !contains(range, date));
 }

@@ -28,6 +28,10 @@ export function useBudget() {
   return useAppState(selectBudget);
 }
 
+export function useDays() {
+  return useAppState((state) => state.days);
+}
+
 export function useToday() {
   return useAppState((state) => state.today);
 }
