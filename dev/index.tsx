@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { createRuntime } from '../src/runtime/createRuntime';
 import { bootPhone } from './bootPhone';
@@ -10,6 +11,9 @@ declare global {
     phone: Phone & { backgroundRefresh: () => Promise<void> };
   }
 }
+
+// On by default on Android. Without it, a tab that is left stays within reach of the keyboard.
+enableScreens();
 
 const start = performance.now();
 

@@ -4,17 +4,17 @@ import { View } from 'react-native';
 import { OnboardingPanel } from '../../components/onboarding/OnboardingPanel';
 import { Button, TextButton } from '../../components/ui/Button';
 import { layout } from '../../components/ui/layout';
-import { MenuCard } from '../../components/ui/MenuCard';
 import { Notice } from '../../components/ui/Notice';
+import { PointCards, type Point } from '../../components/ui/PointCards';
 import { useWords } from '../../src/i18n/useWords';
 import type { ScreenProps } from '../../src/navigation/routes';
 import { useRuntime } from '../../src/runtime/hooks';
 
-const POINTS = [
-  ['turnOn', 'toggle-outline'],
-  ['private', 'cloud-offline-outline'],
-  ['mobileOnly', 'cellular-outline'],
-] as const;
+const POINTS: Point[] = [
+  ['permission.turnOn', 'toggle-outline'],
+  ['permission.private', 'cloud-offline-outline'],
+  ['permission.mobileOnly', 'cellular-outline'],
+];
 
 export default function PermissionScreen({ navigation }: ScreenProps<'Permission'>) {
   const { t } = useWords();
@@ -41,14 +41,7 @@ export default function PermissionScreen({ navigation }: ScreenProps<'Permission
       }
     >
       <View style={layout.tightStack}>
-        {POINTS.map(([point, icon]) => (
-          <MenuCard
-            key={point}
-            icon={icon}
-            title={t(`permission.${point}.title`)}
-            subtitle={t(`permission.${point}.body`)}
-          />
-        ))}
+        <PointCards points={POINTS} />
         <TextButton
           label={t('accessHelp.title')}
           onPress={() => navigation.navigate('AccessHelp')}

@@ -2,19 +2,19 @@ import { Screen } from '../../components/shell/Screen';
 import { Card } from '../../components/ui/Card';
 import { layout } from '../../components/ui/layout';
 import { Mark } from '../../components/ui/Mark';
-import { MenuCard } from '../../components/ui/MenuCard';
+import { PointCards, type Point } from '../../components/ui/PointCards';
 import { Caption, Text } from '../../components/ui/Text';
 import { useWords } from '../../src/i18n/useWords';
 import { useServices } from '../../src/runtime/hooks';
 import { useColors } from '../../src/theme/theme';
 
-const POINTS = [
-  ['offline', 'cloud-offline-outline'],
-  ['account', 'person-outline'],
-  ['reads', 'eye-outline'],
-  ['keeps', 'phone-portrait-outline'],
-  ['counts', 'calculator-outline'],
-] as const;
+const POINTS: Point[] = [
+  ['about.offline', 'cloud-offline-outline'],
+  ['about.account', 'person-outline'],
+  ['about.reads', 'eye-outline'],
+  ['about.keeps', 'phone-portrait-outline'],
+  ['about.counts', 'calculator-outline'],
+];
 
 export default function AboutScreen() {
   const { t } = useWords();
@@ -29,14 +29,7 @@ export default function AboutScreen() {
         <Text centered>{t('setup.body')}</Text>
         <Caption>{t('about.version', { version: device.appVersion })}</Caption>
       </Card>
-      {POINTS.map(([point, icon]) => (
-        <MenuCard
-          key={point}
-          icon={icon}
-          title={t(`about.${point}.title`)}
-          subtitle={t(`about.${point}.body`)}
-        />
-      ))}
+      <PointCards points={POINTS} />
     </Screen>
   );
 }

@@ -1,31 +1,34 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { useSaveAndLeave } from '../../components/extras/ChangeSheet';
 import { FreeAppRow } from '../../components/extras/FreeAppRow';
-import { TargetPreview } from '../../components/plan/TargetPreview';
+import { FreeAppsPreview } from '../../components/extras/FreeAppsPreview';
 import { ListScreen } from '../../components/shell/ListScreen';
+import { useToast } from '../../components/shell/Toast';
 import { DetailState } from '../../components/statistics/DetailState';
 import { Button } from '../../components/ui/Button';
 import { useKeyboardShown } from '../../components/ui/keyboard';
 import { useLargeText } from '../../components/ui/LargeText';
 import { Notice } from '../../components/ui/Notice';
 import { SearchInput } from '../../components/ui/SearchInput';
-import { cycleBefore, cycleOn } from '../../src/calendar/cycle';
+import { withFreeApps } from '../../src/budget/rollover';
 import { useWords } from '../../src/i18n/useWords';
 import type { ScreenProps } from '../../src/navigation/routes';
 import { freeAppChoices, type FreeAppChoice } from '../../src/plan/freeAppChoices';
 import { isFreeApp } from '../../src/plan/plan';
-import { usePlan, useToday } from '../../src/runtime/hooks';
+import { useDays, usePlan, useToday } from '../../src/runtime/hooks';
 import { searchApps } from '../../src/statistics/searchApps';
-import { useUidDays } from '../../src/usage/useDetails';
 import { useInstalledApps } from '../../src/usage/useInstalledApps';
 
-function PickedPreview({ picked }: { picked: FreeAppChoice[] }) {
-  const plan = usePlan();
-  const cycle = cycleOn(plan, useToday());
-  const uids = useMemo(() => picked.flatMap(({ uid }) => uid ?? []), [picked]);
-  const { value } = useUidDays(uids, { start: cycleBefore(plan, cycle).start, end: cycle.end });
-  return <TargetPreview change={{ freeApps: picked }} freeDays={value} />;
+function useWarnBeforeLeaving(isUnsaved: boolean) {
+  const { t } = useWords();
+  const toast = useToast();
+  const [warned, setWarned] = useState(false);
+  usePreventRemove(isUnsaved && !warned, () => {
+    setWarned(true);
+    toast({ tone: 'warning', text: t('common.unsaved'), isBrief: true });
+  });
 }
 
 export default function FreeAppsScreen({ route }: ScreenProps<'FreeApps'>) {
@@ -51,7 +54,11 @@ export default function FreeAppsScreen({ route }: ScreenProps<'FreeApps'>) {
     [choices, freeApps],
   );
   const found = searchApps(choices, query);
-  const preview = isChanged && installed.value && <PickedPreview picked={picked} />;
+  const change = withFreeApps(plan, useDays(), useToday(), freeApps);
+  const preview = isChanged && installed.value && (
+    <FreeAppsPreview picked={picked} change={change} />
+  );
+  useWarnBeforeLeaving(isChanged && !saving);
 
   function toggle(app: FreeAppChoice) {
     const others = freeApps.filter(({ packageName }) => packageName !== app.packageName);
@@ -74,7 +81,7 @@ export default function FreeAppsScreen({ route }: ScreenProps<'FreeApps'>) {
             label={t('common.save')}
             disabled={!isChanged}
             busy={saving}
-            onPress={() => void saveAndLeave({ freeApps })}
+            onPress={() => void saveAndLeave(change)}
           />
         </>
       }

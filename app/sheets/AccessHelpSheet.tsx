@@ -1,14 +1,14 @@
 import { Sheet } from '../../components/shell/Sheet';
 import { Button } from '../../components/ui/Button';
-import { MenuCard } from '../../components/ui/MenuCard';
+import { PointCards, type Point } from '../../components/ui/PointCards';
 import { useWords } from '../../src/i18n/useWords';
 import { useServices } from '../../src/runtime/hooks';
 
-const STEPS = [
-  ['try', 'toggle-outline'],
-  ['allow', 'ellipsis-vertical'],
-  ['again', 'checkmark-outline'],
-] as const;
+const STEPS: Point[] = [
+  ['accessHelp.try', 'toggle-outline'],
+  ['accessHelp.allow', 'ellipsis-vertical'],
+  ['accessHelp.again', 'checkmark-outline'],
+];
 
 export default function AccessHelpSheet() {
   const { t } = useWords();
@@ -19,14 +19,7 @@ export default function AccessHelpSheet() {
       intro={t('accessHelp.intro')}
       footer={<Button label={t('accessHelp.open')} onPress={() => device.openAppInfo()} />}
     >
-      {STEPS.map(([step, icon]) => (
-        <MenuCard
-          key={step}
-          icon={icon}
-          title={t(`accessHelp.${step}.title`)}
-          subtitle={t(`accessHelp.${step}.body`)}
-        />
-      ))}
+      <PointCards points={STEPS} />
     </Sheet>
   );
 }

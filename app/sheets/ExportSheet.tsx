@@ -1,20 +1,21 @@
+import { NoFigures } from '../../components/shell/FiguresGate';
 import { Sheet } from '../../components/shell/Sheet';
 import { useToast } from '../../components/shell/Toast';
 import { DetailState } from '../../components/statistics/DetailState';
 import { MenuCard } from '../../components/ui/MenuCard';
 import { useWords } from '../../src/i18n/useWords';
 import type { ScreenProps } from '../../src/navigation/routes';
-import { useServices } from '../../src/runtime/hooks';
+import { useBudget, useServices } from '../../src/runtime/hooks';
 import { appsCsv, daysCsv } from '../../src/statistics/csv';
+import type { CycleStats } from '../../src/statistics/cycleStats';
 import { useCycleStats } from '../../src/statistics/useCycleStats';
 import { useAppRows } from '../../src/usage/useDetails';
 
-export default function ExportSheet({ route }: ScreenProps<'Export'>) {
+function Files({ stats }: { stats: CycleStats }) {
   const words = useWords();
-  const { t, format } = words;
+  const { t } = words;
   const { device } = useServices();
   const toast = useToast();
-  const stats = useCycleStats(route.params.date);
   const apps = useAppRows(stats.cycle);
   const rows = apps.value ?? [];
 
@@ -25,10 +26,7 @@ export default function ExportSheet({ route }: ScreenProps<'Export'>) {
   }
 
   return (
-    <Sheet
-      title={t('export.title')}
-      intro={t('export.intro', { dates: format.dates(stats.cycle) })}
-    >
+    <>
       <MenuCard
         icon="calendar-outline"
         title={t('export.days')}
@@ -44,6 +42,20 @@ export default function ExportSheet({ route }: ScreenProps<'Export'>) {
           onPress={() => share('apps', appsCsv(rows, words))}
         />
       )}
+    </>
+  );
+}
+
+export default function ExportSheet({ route }: ScreenProps<'Export'>) {
+  const { t, format } = useWords();
+  const stats = useCycleStats(route.params.date);
+  const hasFigures = useBudget() !== null;
+  return (
+    <Sheet
+      title={t('export.title')}
+      intro={t('export.intro', { dates: format.dates(stats.cycle) })}
+    >
+      {hasFigures ? <Files stats={stats} /> : <NoFigures />}
     </Sheet>
   );
 }

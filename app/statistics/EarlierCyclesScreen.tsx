@@ -4,14 +4,14 @@ import { ListScreen } from '../../components/shell/ListScreen';
 import { EarlierCycleRow } from '../../components/statistics/EarlierCycleRow';
 import { StateCard } from '../../components/ui/StateCard';
 import { useWords } from '../../src/i18n/useWords';
-import { useAppState, usePlan, useToday } from '../../src/runtime/hooks';
+import { useDays, usePlan, useToday } from '../../src/runtime/hooks';
 import { endedCycles } from '../../src/statistics/cycleStats';
 
 export default function EarlierCyclesScreen() {
   const { t } = useWords();
   const plan = usePlan();
   const today = useToday();
-  const days = useAppState((state) => state.days);
+  const days = useDays();
   const cycles = useMemo(() => endedCycles(plan, days, today), [plan, days, today]);
 
   return (

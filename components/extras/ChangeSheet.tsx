@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { useWords } from '../../src/i18n/useWords';
 import type { PlanChange } from '../../src/plan/plan';
@@ -7,6 +8,7 @@ import { TargetPreview, type TargetPreviewProps } from '../plan/TargetPreview';
 import { Sheet, type SheetProps } from '../shell/Sheet';
 import { useSave } from '../shell/useSave';
 import { Button } from '../ui/Button';
+import { layout } from '../ui/layout';
 
 interface Props extends Omit<SheetProps, 'footer'>, TargetPreviewProps {
   /** Works the change out afresh when Save is pressed. Null calls the save off. */
@@ -21,6 +23,7 @@ export function useSaveAndLeave() {
   const [saving, setSaving] = useState(false);
 
   async function saveAndLeave(pending: PlanChange | null | Promise<PlanChange | null>) {
+    Keyboard.dismiss();
     setSaving(true);
     const change = await pending;
     const saved = change !== null && (await savePlan(change));
@@ -49,7 +52,7 @@ export function ChangeSheet(props: PropsWithChildren<Props>) {
         />
       }
     >
-      {children}
+      <View style={[layout.stack, { pointerEvents: saving ? 'none' : 'auto' }]}>{children}</View>
       <TargetPreview change={change} explain={explain} />
       {removal && (
         <Button

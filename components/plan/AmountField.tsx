@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { parseAmount, toTyped, type AmountProblem } from '../../src/amounts/typed';
+import { parseAmount, asTyped, type AmountProblem } from '../../src/amounts/typed';
 import { LIMIT_BYTES, UNITS, type Unit } from '../../src/amounts/units';
 import { useWords } from '../../src/i18n/useWords';
 import { usePlan } from '../../src/runtime/hooks';
@@ -44,18 +44,20 @@ export function useAmountInput(initialBytes?: number, options?: { allowZero: boo
   const { marks } = useWords().format;
   const { displayUnit } = usePlan();
   const [initial] = useState(
-    initialBytes === undefined ? '' : toTyped(initialBytes, displayUnit, marks),
+    initialBytes === undefined
+      ? { text: '', unit: displayUnit }
+      : asTyped(initialBytes, displayUnit, marks),
   );
   const [typed, setTyped] = useState<string>();
-  const [unit, setUnit] = useState(displayUnit);
-  const { value: bytes, problem } = parseAmount(typed ?? initial, unit, marks, options);
+  const [unit, setUnit] = useState(initial.unit);
+  const { value: bytes, problem } = parseAmount(typed ?? initial.text, unit, marks, options);
 
   return {
     bytes,
-    isEdited: typed !== undefined || unit !== displayUnit,
+    isEdited: typed !== undefined || unit !== initial.unit,
     field: {
       testID: 'sheet-amount',
-      value: typed ?? initial,
+      value: typed ?? initial.text,
       onChangeText: setTyped,
       unit,
       onChangeUnit: setUnit,

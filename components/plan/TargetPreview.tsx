@@ -15,7 +15,8 @@ import { Caption, Eyebrow, Text } from '../ui/Text';
 export interface TargetPreviewProps {
   /** Null while there is nothing valid to save. */
   change: PlanChange | null;
-  freeDays?: DayTotal[];
+  /** Null while they are being read, or could not be. */
+  freeDays?: DayTotal[] | null;
   explain?: (after: Budget) => string | null;
 }
 
@@ -25,7 +26,7 @@ export function TargetPreview({ change, freeDays, explain }: TargetPreviewProps)
   const { t, format } = useWords();
   const plan = usePlan();
   const state = useAppState((whole) => whole);
-  const { before, after, clearsMatch } = previewChange(state, plan, change ?? {}, freeDays);
+  const { before, after, clearsMatch } = previewChange(state, plan, change ?? {}, freeDays ?? []);
 
   const [was, willBe] = [before, after].map(
     (budget) => budget && format.amount(budget.today.targetBytes),
@@ -35,8 +36,10 @@ export function TargetPreview({ change, freeDays, explain }: TargetPreviewProps)
   return (
     <View style={layout.tightStack}>
       <View aria-live="polite" style={styles.panel}>
-        <Eyebrow>{t(was === willBe ? 'today.target' : 'preview.title')}</Eyebrow>
-        {was && willBe ? (
+        <Eyebrow>
+          {t(was === willBe && freeDays !== null ? 'today.target' : 'preview.title')}
+        </Eyebrow>
+        {was && willBe && freeDays !== null ? (
           <View style={layout.spread}>
             <Text testID="new-target" variant="figure" color="accent">
               {willBe}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -23,7 +23,7 @@ export interface SheetProps {
   intro?: string;
   /** Stays in view while the rest scrolls, so the keyboard cannot hide it. */
   footer?: ReactNode;
-  /** With something typed, a stray tap outside the sheet does not throw it away. */
+  /** With something typed, a stray tap or drag does not throw it away. */
   holdsInput?: boolean;
 }
 
@@ -41,6 +41,13 @@ export function Sheet({
   const bottom = useBottomInset();
   const close = () => navigation.goBack();
 
+  // The second half of a double tap would land outside the sheet and close it again.
+  const [isArriving, setIsArriving] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsArriving(false), TIMING.fill.duration);
+    return () => clearTimeout(timer);
+  }, []);
+
   const offset = useEased(0, 'slide', { from: RISE_DISTANCE });
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const drag = Gesture.Pan()
@@ -48,7 +55,9 @@ export function Sheet({
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) =>
-      translationY > CLOSING_DRAG ? close() : offset.set(withTiming(0, TIMING.toggle)),
+      translationY > CLOSING_DRAG && !holdsInput
+        ? close()
+        : offset.set(withTiming(0, TIMING.toggle)),
     );
 
   return (
@@ -56,7 +65,7 @@ export function Sheet({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        disabled={holdsInput}
+        disabled={holdsInput || isArriving}
         onPress={close}
         style={StyleSheet.absoluteFill}
       />

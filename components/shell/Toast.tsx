@@ -12,11 +12,13 @@ import type { Tone } from '../ui/Notice';
 import { Rise } from '../ui/Rise';
 import { Text } from '../ui/Text';
 
-const GOOD_NEWS_MS = 4000;
+const BRIEF_MS = 4000;
 
 interface Message {
   tone: Tone;
   text: string;
+  /** Goes away by itself. Any other stays until it is closed or replaced. */
+  isBrief?: boolean;
 }
 
 const ToastContext = createContext<(message: Message | null) => void>(() => {});
@@ -25,7 +27,6 @@ export function useToast() {
   return use(ToastContext);
 }
 
-/** Good news goes away by itself. Anything else stays until it is closed or replaced. */
 export function ToastProvider({ children }: PropsWithChildren) {
   const styles = useStyles();
   const { t } = useWords();
@@ -34,23 +35,27 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message.text);
-    if (message?.tone !== 'good') return;
-    const timer = setTimeout(() => setMessage(null), GOOD_NEWS_MS);
+    if (!message?.isBrief) return;
+    const timer = setTimeout(() => setMessage(null), BRIEF_MS);
     return () => clearTimeout(timer);
   }, [message]);
 
-  const isGood = message?.tone === 'good';
   return (
     <ToastContext value={setMessage}>
       {children}
       {message && (
-        <View style={[layout.readable, styles.place, isGood && styles.passThrough, { top }]}>
+        <View
+          style={[layout.readable, styles.place, message.isBrief && styles.passThrough, { top }]}
+        >
           <Rise distance={-10} style={[layout.row, styles.toast]}>
-            <Icon name={isGood ? 'checkmark-circle' : 'alert-circle'} color={message.tone} />
+            <Icon
+              name={message.tone === 'good' ? 'checkmark-circle' : 'alert-circle'}
+              color={message.tone}
+            />
             <Text role="alert" style={styles.text}>
               {message.text}
             </Text>
-            {!isGood && (
+            {!message.isBrief && (
               <BareIconButton
                 icon="close"
                 label={t('common.closeMessage')}

@@ -34,7 +34,7 @@ export function useSave() {
         runtime.savePlan(change),
         clearsMatch
           ? { tone: 'warning', text: t('match.cleared') }
-          : plan && { tone: 'good', text: t('plan.saved') },
+          : plan && { tone: 'good', text: t('plan.saved'), isBrief: true },
       );
     },
   };

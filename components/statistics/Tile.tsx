@@ -44,6 +44,6 @@ export function Tile({
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 6, padding: 14 },
+  tile: { justifyContent: 'space-between', gap: 6, padding: 14 },
   label: { letterSpacing: 0.5 },
 });

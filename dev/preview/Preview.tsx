@@ -53,6 +53,8 @@ export function Preview({ runtime }: { runtime: Runtime }) {
 const useStyles = themedStyles((colors) => ({
   desk: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'scroll',
     justifyContent: 'center',
     alignItems: 'center',
     gap: 28,

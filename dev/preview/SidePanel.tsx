@@ -22,7 +22,7 @@ export function SidePanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { maxWidth: 780, maxHeight: '100%' },
+  panel: { flexBasis: 340, maxWidth: 780, maxHeight: '100%' },
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 20 },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
 });

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { LANGUAGES } from '../i18n/languages';
-import { parseAmount, parseNumber, toTyped } from './typed';
+import { asTyped, parseAmount, parseNumber, toTyped } from './typed';
 import { LIMIT_BYTES, UNITS } from './units';
 
 test.each([
@@ -59,6 +59,7 @@ test.each([
 });
 
 test('a stored amount goes back into the form as it was typed', () => {
+  expect(asTyped(524_288_000, 'GB', LANGUAGES.en)).toEqual({ text: '500', unit: 'MB' });
   expect(toTyped(107_374_182, 'GB', LANGUAGES.en)).toBe('0.1');
   expect(toTyped(1_610_612_736, 'GB', LANGUAGES.de)).toBe('1,5');
 });

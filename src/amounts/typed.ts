@@ -1,4 +1,4 @@
-import { LIMIT_BYTES, UNIT_BYTES, type Unit } from './units';
+import { LIMIT_BYTES, UNIT_BYTES, UNITS, type Unit } from './units';
 
 export interface NumberMarks {
   decimal: string;
@@ -61,4 +61,11 @@ export function toTyped(bytes: number, unit: Unit, { decimal }: NumberMarks): st
     const text = (bytes / UNIT_BYTES[unit]).toFixed(decimals);
     if (Math.abs(Number(text) * UNIT_BYTES[unit] - bytes) < 0.5) return text.replace('.', decimal);
   }
+}
+
+/** An amount as it was most likely typed: in whichever unit gives the shorter text. */
+export function asTyped(bytes: number, usualUnit: Unit, marks: NumberMarks) {
+  const inUnit = (unit: Unit) => ({ unit, text: toTyped(bytes, unit, marks) });
+  const usual = inUnit(usualUnit);
+  return UNITS.map(inUnit).find(({ text }) => text.length < usual.text.length) ?? usual;
 }

@@ -46,7 +46,7 @@ export function createFormat(language: Language, t: TFunction, uses24HourClock: 
     rounded,
     date,
     amount: (bytes: number) => rounded(roundAmount(bytes)),
-    signed: (bytes: number) => `${bytes < 0 ? '−' : '+'} ${rounded(roundAmount(bytes))}`,
+    signed: (bytes: number) => `${bytes > 0 ? '+' : '−'} ${rounded(roundAmount(bytes))}`,
     difference: (bytes: number, planUnit: Unit) => rounded(roundDifference(bytes, planUnit)),
     /** For round figures, such as a chart's scale: no ".0". */
     brief(bytes: number) {
@@ -58,7 +58,9 @@ export function createFormat(language: Language, t: TFunction, uses24HourClock: 
       return t('units.percent', { value: value === 0 && fraction > 0 ? '<1' : value });
     },
     dates: ({ start, end }: DateRange, endStyle: DateStyle = 'short') =>
-      `${date(start)} – ${date(addDays(end, -1), endStyle)}`,
+      addDays(start, 1) === end
+        ? date(start, endStyle)
+        : `${date(start)} – ${date(addDays(end, -1), endStyle)}`,
     /** Takes `HH:mm`. */
     time: (time: string) => (uses24HourClock ? time : print(`1970-01-01T${time}Z`, 'twelveHour')),
     age(ms: number) {

@@ -48,6 +48,11 @@ test.each([
   expect(seriesOf(bars, 30).topBytes).toBe(top * MB);
 });
 
+test('a light user’s soaring target leaves the scale instead of flattening the bars', () => {
+  const bars = [1, 1.4, 2, 6, 25].map((size) => ({ bytes: 160 * MB, targetBytes: size * GB }));
+  expect(seriesOf(bars, 30)).toMatchObject({ topBytes: 1.5 * GB, targets: [GB, 1.4 * GB, 2 * GB] });
+});
+
 test('a search ignores case, spaces and accents, and takes symbols as they are', () => {
   const apps = [{ label: 'Météo Plus' }, { label: 'C++ (notes)' }];
   expect(searchApps(apps, ' METEOp ')).toEqual([apps[0]]);

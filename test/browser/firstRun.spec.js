@@ -39,6 +39,7 @@ test('the widgets follow a saved plan and the background task, and open Today', 
 }) => {
   await user.open([]);
   await user.openTab('Settings');
+  await expect(page.getByTestId('today-left')).toBeHidden();
   await user.shown('plan-amount').fill('5');
   await user.shown('plan-save').click();
   await expect(user.shown('widget-ring')).toContainText('Target 512.0 MB');

@@ -3,8 +3,8 @@ import { BackHandler, DeviceEventEmitter } from 'react-native';
 
 import { GB } from '../../src/amounts/units';
 import beforeExtras from '../fixtures/storage-without-extras.json';
-import { after, launch, openApp, openTab, press, shown, tap, type } from '../support/app';
-import { phoneWith } from '../support/phone';
+import { after, launch, openApp, openTab, press, shown, tap, type, wait } from '../support/app';
+import { CHAT, phoneWith, used } from '../support/phone';
 
 async function openSettings(options) {
   const phone = await openApp(options);
@@ -151,4 +151,18 @@ test('the keyboard event hides the tab bar and keeps Save', async () => {
   await after(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
   expect(screen.queryByRole('tab')).toBeNull();
   expect(shown('plan-save')).toBeOnTheScreen();
+});
+
+test('picked free apps promise no target until they are read, and are not dropped unasked', async () => {
+  const phone = await openSettings({ traffic: [used('2027-04-05', 9 * GB, { app: CHAT })] });
+  await press(/Plan extras/);
+  await press(/Free apps/);
+  phone.setFault('slow');
+  await press('Chatter', 'checkbox');
+  expect(screen.queryByTestId('new-target')).toBeNull();
+
+  await press('Back');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Not saved yet/);
+  await wait(3000);
+  expect(shown('new-target')).toHaveTextContent('1.4 GB');
 });

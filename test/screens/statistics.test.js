@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { GB, MB } from '../../src/amounts/units';
-import { launch, openApp, openTab, press, shown, tap, wait } from '../support/app';
+import { after, launch, openApp, openTab, press, shown, tap, wait } from '../support/app';
 import { CHAT, phoneWith, queriesDuring, runTask, setTime, used, VIDEO } from '../support/phone';
 
 const traffic = [used('2027-03-01', 3 * GB, { app: CHAT }), used('2027-04-05', GB, { app: VIDEO })];
@@ -128,4 +128,14 @@ test('the date when data runs out is on Today and on Statistics', async () => {
   expect(screen.getByText('Data runs out on Apr 25')).toBeOnTheScreen();
   await openTab('Statistics');
   expect(screen.getByText('At this pace, that is 6 days before renewal.')).toBeOnTheScreen();
+});
+
+test('nothing can be exported while the days cannot be read', async () => {
+  const phone = await openApp({ traffic });
+  await openTab('Statistics');
+  await press('Export as CSV');
+  expect(screen.getByText('Each day’s use and target')).toBeOnTheScreen();
+  phone.setAccess('denied');
+  await after(phone.resume);
+  expect(screen.queryByText('Each day’s use and target')).toBeNull();
 });

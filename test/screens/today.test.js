@@ -174,3 +174,11 @@ test('a tap on a widget opens Today from wherever the app was left', async () =>
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   expect(screen.queryByText('No account', { includeHiddenElements: true })).toBeNull();
 });
+
+test('the background task costs one query even while Today is mounted', async () => {
+  const phone = phoneWith();
+  const runtime = await launch(phone);
+  phone.use(used('2027-04-10', MB));
+  expect(await queriesDuring(phone, () => after(runtime.refreshInBackground))).toBe(1);
+  expect(shown('today-used')).toHaveTextContent('1.0 MB');
+});

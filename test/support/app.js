@@ -30,6 +30,7 @@ export async function launch(phone) {
     </SafeAreaProvider>,
   );
   await wait();
+  return runtime;
 }
 
 export async function openApp(options) {
