@@ -1,13 +1,11 @@
 import { fractionOf, totalBytes } from '../amounts/units';
-import type { LocalDate } from '../calendar/dates';
 import type { Words } from '../i18n/words';
 import { isFreeApp, type Plan } from '../plan/plan';
-import { mayBeForgotten } from '../usage/days';
 import type { AppUsage } from '../usage/source';
 import type { AppList } from '../usage/usageStorage';
 
-/** Android has no such uid, so it can stand for the bytes that belong to no app. */
-const REMAINDER_UID = -100;
+/** Android has no such uids, so they can stand for the bytes that belong to no app. */
+const REMAINDER_UIDS = { other: -100, forgotten: -101 };
 
 export interface AppRow extends Omit<AppUsage, 'kind'> {
   kind: AppUsage['kind'] | 'other' | 'forgotten';
@@ -15,27 +13,25 @@ export interface AppRow extends Omit<AppUsage, 'kind'> {
   free: boolean;
 }
 
-/** The list as it is shown: every row named, and the rest of the device total as a row of its own. */
-export function appRowsOf(
-  { apps, scope }: AppList,
-  freeApps: Plan['freeApps'],
-  today: LocalDate,
-  { t }: Words,
-) {
-  const remainder = scope.deviceBytes - totalBytes(apps);
-  const rows: Omit<AppRow, 'fraction' | 'free'>[] = [...apps];
-  if (remainder > 0) {
-    rows.push({
-      uid: REMAINDER_UID,
-      kind: mayBeForgotten(scope.start, today) ? 'forgotten' : 'other',
-      bytes: remainder,
-      foregroundBytes: 0,
-      label: '',
-      packageName: null,
-      iconUri: null,
-      countedUids: [],
-    });
-  }
+function remainderRow(kind: keyof typeof REMAINDER_UIDS, bytes: number) {
+  const unnamed = { label: '', packageName: null, iconUri: null };
+  return {
+    uid: REMAINDER_UIDS[kind],
+    kind,
+    bytes,
+    foregroundBytes: 0,
+    countedUids: [],
+    ...unnamed,
+  };
+}
+
+/** The list as it is shown: every row named, and the rest of the device total in rows of its own. */
+export function appRowsOf({ apps, scope }: AppList, freeApps: Plan['freeApps'], { t }: Words) {
+  const rows = [
+    ...apps,
+    remainderRow('other', scope.deviceBytes - totalBytes(apps)),
+    remainderRow('forgotten', scope.forgottenBytes),
+  ].filter(({ bytes }) => bytes > 0);
 
   const whole = totalBytes(rows);
   return rows

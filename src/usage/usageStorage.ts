@@ -31,7 +31,13 @@ const appSchema = v.object({
   countedUids: v.array(v.number()),
 });
 
-const appsScopeSchema = v.object({ start: dateSchema, end: dateSchema, deviceBytes: countSchema });
+const appsScopeSchema = v.object({
+  start: dateSchema,
+  end: dateSchema,
+  deviceBytes: countSchema,
+  /** The total of the days that were too long ago to ask about. It is not in `deviceBytes`. */
+  forgottenBytes: v.optional(countSchema, 0),
+});
 
 /** The apps of some days, with the device total that stood when they were read. */
 export interface AppList {

@@ -10,6 +10,7 @@ import { appRowsOf } from '../statistics/appRows';
 import { deviceBytesIn, mayBeForgotten } from './days';
 import { rangeKey } from './details';
 import type { Answer, Lookup } from './lookup';
+import { readAppList } from './readAppList';
 
 export const PERIOD_HOURS = Array.from({ length: 12 }, (_, index) => index * 2);
 
@@ -27,7 +28,7 @@ export interface Detail<Value> {
 function useDetail<Value>(
   lookup: Lookup<Value>,
   { start, end }: DateRange,
-  read: (deviceBytes: number) => Promise<Value>,
+  read: () => Promise<Value>,
   subject = '',
 ): Detail<Value> {
   const { store } = useRuntime();
@@ -40,7 +41,7 @@ function useDetail<Value>(
     const { days, today, fullReads, awaitsTotals, readThisLaunch } = store.getState();
     if (!canAsk || awaitsTotals || !readThisLaunch) return;
     const deviceBytes = deviceBytesIn(days, upToToday({ start, end }, today));
-    void lookup.ask(key, `${deviceBytes} ${fullReads}`, () => read(deviceBytes));
+    void lookup.ask(key, `${deviceBytes} ${fullReads}`, read);
   }, [store, canAsk, lookup, key, start, end, read]);
   useFocusEffect(ask);
 
@@ -50,26 +51,17 @@ function useDetail<Value>(
 }
 
 export function useAppRows({ start, end }: DateRange) {
-  const { services, details } = useRuntime();
+  const { services, store, details } = useRuntime();
   const words = useWords();
   const { freeApps } = usePlan();
   const today = useToday();
 
   const read = useCallback(
-    async (deviceBytes: number) => {
-      const elapsed = midnightsOf(services.clock, upToToday({ start, end }, today));
-      return {
-        scope: { start, end, deviceBytes },
-        apps: await services.usage.readApps(...elapsed),
-      };
-    },
-    [services, start, end, today],
+    () => readAppList(services, store.getState().days, { start, end }, today),
+    [services, store, start, end, today],
   );
   const { value: list, ...detail } = useDetail(details.apps, { start, end }, read);
-  const value = useMemo(
-    () => list && appRowsOf(list, freeApps, today, words),
-    [list, freeApps, today, words],
-  );
+  const value = useMemo(() => list && appRowsOf(list, freeApps, words), [list, freeApps, words]);
   return { ...detail, value };
 }
 

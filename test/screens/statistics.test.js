@@ -139,3 +139,15 @@ test('nothing can be exported while the days cannot be read', async () => {
   await after(phone.resume);
   expect(screen.queryByText('Each day’s use and target')).toBeNull();
 });
+
+test('the rows of a half-forgotten cycle still add up to its total', async () => {
+  const phone = phoneWith({ traffic: [...traffic, used('2027-03-30', GB, { app: VIDEO })] });
+  await runTask(phone);
+  setTime('2027-05-25T12:00');
+  await launch(phone);
+  await openTab('Statistics');
+  await press(/Earlier cycles/);
+  await press(/Mar 1 – Mar 31/);
+  expect(shown('stat-total')).toHaveTextContent(/4\.0 GB/);
+  expectRows(/Too long ago to split by app3\.0 GB/, /Streamly1\.0 GB/);
+});
