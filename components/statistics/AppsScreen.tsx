@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useDeferredValue, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { DateRange } from '../../src/calendar/dates';
 import { useWords } from '../../src/i18n/useWords';
@@ -7,7 +7,6 @@ import { useAppRows } from '../../src/usage/useDetails';
 import { ListScreen } from '../shell/ListScreen';
 import type { HeaderProps } from '../shell/Screen';
 import { Freshness } from '../today/Freshness';
-import { useFrameDrawnSince } from '../ui/AfterFirstFrame';
 import { BareIconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Rise } from '../ui/Rise';
@@ -39,7 +38,8 @@ export function AppsScreen({
   const apps = useAppRows(range);
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
-  const isReady = useFrameDrawnSince(range.start);
+  // The old report goes at once, and the new one is rendered without holding up the tap.
+  const isReady = useDeferredValue(range.start) === range.start;
   const showsApps = isReady && !withoutApps;
   const rows = showsApps ? searchApps(apps.value ?? [], query ?? '') : [];
 
