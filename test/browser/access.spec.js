@@ -8,8 +8,15 @@ const { layoutFaults } = require('./layoutFaults');
 // French has the longest texts, and German the longest words.
 const LONG_LANGUAGES = (process.env.LANGUAGES ?? 'fr,de').split(',');
 
-/** Lets reads, layout and the renders that follow from it finish. */
-const calm = (page) => page.waitForTimeout(300);
+/** Waits until the page has stopped changing, so that no check passes on a screen still to come. */
+const calm = (page) =>
+  page.evaluate(async () => {
+    for (let before; before !== document.body.innerHTML;) {
+      before = document.body.innerHTML;
+      await new Promise((resolve) => setTimeout(resolve, 150));
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
+    }
+  });
 
 async function expectTidyAtBothSizes(page) {
   await calm(page);

@@ -21,6 +21,11 @@ test('a walk through Statistics: a day, an app, search, export and earlier cycle
   await expect(user.shown('stat-busiest')).toContainText('3.0 GBMonday, Apr 5');
   await expect(page.getByRole('button', { name: /day, Apr \d+, [\d.]+ [MG]B/ })).toHaveCount(21);
 
+  await expect(user.shown('chart').locator('svg path')).toHaveAttribute(
+    'd',
+    /^M[^L]+(L[^L]+){20}$/,
+  );
+
   await user.press('Monday, Apr 5, 3.0 GB, 1.8 GB over');
   await user.press('See day');
   await expect(user.shown('day-total')).toContainText('3.0 GB');
