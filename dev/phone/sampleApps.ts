@@ -1,6 +1,6 @@
 import type { SimulatedApp } from './traffic';
 
-export interface Habit {
+interface Habit {
   app: SimulatedApp;
   /** Its part of an ordinary day's data. */
   weight: number;

@@ -14,7 +14,7 @@ export interface Supply {
 }
 
 /** What went before a day: the phone's total, the free part of it, and the carrier's correction. */
-export interface Spent {
+interface Spent {
   total: number;
   free: number;
   gap: number;

@@ -1,6 +1,6 @@
 import { addDays, dayOfMonthNear, daysBetween, type DateRange, type LocalDate } from './dates';
 
-export interface Renewal {
+interface Renewal {
   renewalDay: number;
   /** Takes the place of `renewalDay`: a fixed length, counted both ways from one renewal. */
   pack?: { days: number; renewsOn: LocalDate } | null;

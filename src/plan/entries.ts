@@ -4,7 +4,7 @@ import { contains, type DateRange, type LocalDate } from '../calendar/dates';
 import type { Entry, Plan, PlanChange } from './plan';
 
 export type DatedList = 'topUps' | 'bigDays';
-export type EntryList = DatedList | 'carrierMatches' | 'carriedOverrides';
+type EntryList = DatedList | 'carrierMatches' | 'carriedOverrides';
 
 export function nextEntryId({ topUps, bigDays, carrierMatches, carriedOverrides }: Plan): number {
   const entries = [...topUps, ...bigDays, ...carrierMatches, ...carriedOverrides];

@@ -9,7 +9,7 @@ import type { Unit } from '../amounts/units';
 import { MAX_PACK_DAYS, MAX_RESERVE_PERCENT, type Plan } from './plan';
 
 export type RenewalChoice = Pick<Plan, 'renewalDay' | 'pack'>;
-export type PlanBasics = Pick<Plan, 'amountBytes' | 'displayUnit' | 'mode'> & RenewalChoice;
+type PlanBasics = Pick<Plan, 'amountBytes' | 'displayUnit' | 'mode'> & RenewalChoice;
 
 /** The fields of the plan form that were touched. The others follow the stored plan. */
 export interface PlanEdits {
@@ -19,7 +19,7 @@ export interface PlanEdits {
   mode?: Plan['mode'];
 }
 
-export interface PlanDraft extends Required<PlanEdits> {
+interface PlanDraft extends Required<PlanEdits> {
   amountProblem?: AmountProblem;
   /** Null while the form is invalid. */
   basics: PlanBasics | null;

@@ -31,7 +31,10 @@ function topOf(amounts: number[], targets: number[]): number {
   const needed = Math.max(
     2 * MB,
     Math.min(Math.max(...amounts), MOST_TIMES_USUAL * usual),
-    Math.min(Math.max(...targets), MOST_TIMES_FIRST_TARGET * firstTarget),
+    Math.min(
+      Math.max(...targets),
+      sorted.length > 0 ? MOST_TIMES_FIRST_TARGET * firstTarget : Infinity,
+    ),
   );
   const power = 2 ** Math.ceil(Math.log2(needed));
   return 0.75 * power >= needed ? 0.75 * power : power;

@@ -13,7 +13,7 @@ export function wholeNumberSchema(min: number, max: number) {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
-export interface Stored<Value> {
+interface Stored<Value> {
   /** Absent when nothing is stored, or what is stored is damaged. */
   value?: Value;
   damagedText?: string;

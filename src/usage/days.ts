@@ -6,7 +6,7 @@ import { countSchema } from '../storage/storedJson';
 
 /** Android keeps about 90 days of usage, then answers zero. */
 export const TRUSTED_DAYS = 80;
-export const KEPT_DAYS = 762;
+const KEPT_DAYS = 762;
 
 /** A day's total with the facts of the read behind it, so that any copy of it can be judged alone. */
 export const dayRecordSchema = v.object({
