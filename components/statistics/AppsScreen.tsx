@@ -40,7 +40,8 @@ export function AppsScreen({
   const isSearching = query !== null;
   // The old report goes at once, and the new one is rendered without holding up the tap.
   const isReady = useDeferredValue(range.start) === range.start;
-  const showsApps = isReady && !withoutApps;
+  // The rows start below the first screenful, so they wait for the report.
+  const showsApps = useDeferredValue(isReady, false) && isReady && !withoutApps;
   const rows = showsApps ? searchApps(apps.value ?? [], query ?? '') : [];
 
   return (
