@@ -34,6 +34,7 @@ export const SHEETS = lazyScreens<SheetRoutes>({
   Why: () => require('./sheets/WhySheet'),
   Entry: () => require('./sheets/EntrySheet'),
   MatchCarrier: () => require('./sheets/MatchCarrierSheet'),
+  PastMatch: () => require('./sheets/PastMatchSheet'),
   Rollover: () => require('./sheets/RolloverSheet'),
   Reserve: () => require('./sheets/ReserveSheet'),
   PackRenewed: () => require('./sheets/PackRenewedSheet'),

@@ -38,6 +38,7 @@ export const SCENARIOS = {
       topUps: [{ id: 1, date: '2027-01-06', bytes: 2 * GB }],
       bigDays: [{ id: 2, date: '2027-01-16', bytes: 3 * GB }],
       carrierMatches: [
+        { id: 0, date: '2026-11-20', figure: 'left', bytes: 10 * GB, gapBytes: 80 * MB },
         { id: 3, date: '2027-01-07', figure: 'used', bytes: GB, gapBytes: 150 * MB },
       ],
     },

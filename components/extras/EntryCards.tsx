@@ -3,11 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { cycleOn } from '../../src/calendar/cycle';
 import { contains, daysBetween } from '../../src/calendar/dates';
 import { useWords } from '../../src/i18n/useWords';
-import { withoutEntry, type DatedList } from '../../src/plan/entries';
+import type { DatedList } from '../../src/plan/entries';
 import type { CarrierMatch, Entry } from '../../src/plan/plan';
 import { usePlan, useToday } from '../../src/runtime/hooks';
-import { useSave } from '../shell/useSave';
-import { BareIconButton } from '../ui/Button';
 import { MenuCard } from '../ui/MenuCard';
 
 export const ENTRY_ICONS = { topUps: 'add-outline', bigDays: 'airplane-outline' } as const;
@@ -25,11 +23,10 @@ function DatedEntryCard({ list, entry }: { list: DatedList; entry: Entry }) {
   );
 }
 
-/** A match can be redone only in its own cycle, since it compares with a fresh read. */
+/** This cycle's match is redone against a fresh read. Another cycle's has its figure corrected. */
 function CarrierMatchCard({ match }: { match: CarrierMatch }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
-  const { savePlan } = useSave();
   const plan = usePlan();
   const isCurrent = contains(cycleOn(plan, useToday()), match.date);
 
@@ -41,15 +38,11 @@ function CarrierMatchCard({ match }: { match: CarrierMatch }) {
         date: format.date(match.date),
         amount: format.signed(match.gapBytes),
       })}
-      onPress={isCurrent ? () => navigation.navigate('MatchCarrier') : undefined}
-      trailing={
-        isCurrent ? undefined : (
-          <BareIconButton
-            icon="trash-outline"
-            label={t('common.remove')}
-            onPress={() => void savePlan(withoutEntry(plan, 'carrierMatches', match.id))}
-          />
-        )
+      testID={isCurrent ? undefined : 'past-match'}
+      onPress={() =>
+        isCurrent
+          ? navigation.navigate('MatchCarrier')
+          : navigation.navigate('PastMatch', { match })
       }
     />
   );

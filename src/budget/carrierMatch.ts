@@ -1,7 +1,7 @@
 import type { Checked } from '../amounts/typed';
 import { totalBytes } from '../amounts/units';
 import { entriesOutside, nextEntryId } from '../plan/entries';
-import type { CarrierMatch, PlanChange } from '../plan/plan';
+import type { CarrierMatch, Plan, PlanChange } from '../plan/plan';
 import type { Budget } from './budget';
 
 /** The change that makes this cycle agree with the carrier. It replaces any earlier match. */
@@ -16,4 +16,20 @@ export function matchCarrier(
   const gapBytes = carrierUsed - totalBytes(ledgerDays);
   const match = { id: nextEntryId(plan), date: today.date, figure, bytes, gapBytes };
   return { value: { carrierMatches: [...entriesOutside(plan.carrierMatches, cycle), match] } };
+}
+
+/** Changes the figure that was typed. The read that it was compared with stays as it was. */
+export function correctMatch(
+  plan: Plan,
+  match: CarrierMatch,
+  bytes: number,
+  allowanceBytes: number,
+): Checked<PlanChange, 'moreThanAllowance'> {
+  if (match.figure === 'left' && bytes > allowanceBytes) return { problem: 'moreThanAllowance' };
+  const moreUsed = match.figure === 'used' ? bytes - match.bytes : match.bytes - bytes;
+  const corrected = { ...match, bytes, gapBytes: match.gapBytes + moreUsed };
+  const carrierMatches = plan.carrierMatches.map((each) =>
+    each.id === match.id ? corrected : each,
+  );
+  return { value: { carrierMatches } };
 }

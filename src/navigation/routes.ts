@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LocalDate } from '../calendar/dates';
 import type { DatedList } from '../plan/entries';
-import type { Plan } from '../plan/plan';
+import type { CarrierMatch, Plan } from '../plan/plan';
 
 export type TabRoutes = {
   Today: undefined;
@@ -32,6 +32,7 @@ export type SheetRoutes = {
   Why: undefined;
   Entry: { list: DatedList; id?: number };
   MatchCarrier: undefined;
+  PastMatch: { match: CarrierMatch };
   Rollover: undefined;
   Reserve: undefined;
   PackRenewed: undefined;

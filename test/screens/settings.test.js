@@ -166,3 +166,29 @@ test('picked free apps promise no target until they are read, and are not droppe
   await wait(3000);
   expect(shown('new-target')).toHaveTextContent('1.4 GB');
 });
+
+test.each([
+  ['left', 2, '5'],
+  ['used', 28, '25'],
+])(
+  'last cycle’s carrier figure for data %s can be corrected and removed',
+  async (figure, said, typed) => {
+    const match = { id: 1, date: '2027-03-30', figure, bytes: said * GB, gapBytes: 18 * GB };
+    await openSettings({
+      plan: { rollover: true, carrierMatches: [match] },
+      traffic: [used('2027-03-01', 10 * GB)],
+    });
+    await press(/Plan extras/);
+    await press('Show other cycles too');
+    await tap('past-match');
+    await type('sheet-amount', '31');
+    expect(screen.queryAllByTestId('sheet-amount-error')).toHaveLength(figure === 'left' ? 1 : 0);
+    await type('sheet-amount', typed);
+    await tap('sheet-save');
+    expect(screen.getByText('On · 5.0 GB carried into this cycle')).toBeOnTheScreen();
+
+    await tap('past-match');
+    await press('Remove');
+    expect(screen.getByText('On · 20.0 GB carried into this cycle')).toBeOnTheScreen();
+  },
+);

@@ -59,6 +59,7 @@ function tourOf(page, w) {
     'settings-edited': ['all-extras', ...settings, type('plan-amount', '20')],
     extras: ['all-extras', ...extras],
     'big-day': ['on-track', ...extras, button(w.entries.bigDays.add), type('sheet-amount', '2')],
+    'past-match': ['all-extras', ...extras, button(w.extras.showOthers), tap('past-match')],
     rollover: ['all-extras', ...extras, button(w.rollover.title)],
     reserve: ['all-extras', ...extras, button(w.reserve.title)],
     'pack-renewed': ['all-extras', button(w.pack.renewedToday)],
