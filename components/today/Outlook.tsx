@@ -1,4 +1,3 @@
-import { sumOf } from '../../src/amounts/units';
 import type { Budget } from '../../src/budget/budget';
 import { describeTomorrow } from '../../src/budget/describe';
 import { daysBetween } from '../../src/calendar/dates';
@@ -34,7 +33,7 @@ export function Outlook({ budget }: { budget: Budget }) {
           icon="gift-outline"
           title={t('outlook.free', { amount: format.amount(budget.today.freeBytes) })}
           body={t('outlook.freeBody', {
-            amount: format.amount(sumOf(budget.ledgerDays, (day) => day.freeBytes)),
+            amount: format.amount(budget.freeBytes),
           })}
         />
       )}

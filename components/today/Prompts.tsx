@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Budget } from '../../src/budget/budget';
+import { dateAt } from '../../src/calendar/moment';
 import { useWords } from '../../src/i18n/useWords';
 import { useAppState, useServices } from '../../src/runtime/hooks';
 import { useSave } from '../shell/useSave';
@@ -45,7 +46,7 @@ export function MidCyclePrompt({ budget: { plan, cycle, usedBytes } }: { budget:
   const { navigate } = useNavigation();
   const { clock } = useServices();
   const dismiss = useDismiss('midCycle');
-  const setUpOn = clock.wallTime(Date.parse(plan.createdAt)).slice(0, 10);
+  const setUpOn = dateAt(clock, Date.parse(plan.createdAt));
   if (!dismiss || setUpOn <= cycle.start || plan.carrierMatches.length > 0) return null;
 
   return (

@@ -3,7 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, TYPE } from '../../src/theme/metrics';
 import { themedStyles, useColors } from '../../src/theme/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { useLargeText } from './LargeText';
 import { layout } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
@@ -85,12 +85,11 @@ export function NumberField({ label, error, beside, ...input }: NumberFieldProps
 
 interface PickerFieldProps extends FieldProps, Pick<TappableProps, 'onPress' | 'aria-expanded'> {
   value: string;
-  icon?: IconName;
 }
 
 /** Shows a value that is chosen somewhere else. */
 export function PickerField(props: PickerFieldProps) {
-  const { label, error, value, icon = 'calendar-outline', ...press } = props;
+  const { label, error, value, ...press } = props;
   const styles = useStyles();
   return (
     <Field label={label} error={error} testID={press.testID}>
@@ -102,7 +101,7 @@ export function PickerField(props: PickerFieldProps) {
         <Text variant="label" style={layout.fill}>
           {value}
         </Text>
-        <Icon name={icon} />
+        <Icon name="calendar-outline" />
       </Tappable>
     </Field>
   );

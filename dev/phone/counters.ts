@@ -1,6 +1,6 @@
 import { totalBytes } from '../../src/amounts/units';
 import { addDays, datesIn, DAY_MS, singleDay } from '../../src/calendar/dates';
-import { midnightsOf } from '../../src/calendar/moment';
+import { dateAt, midnightsOf } from '../../src/calendar/moment';
 import type { Clock } from '../../src/services';
 import { groupUids, REMOVED_UID, SYSTEM_UID, TETHERING_UID } from '../../src/usage/groupUids';
 import type { AppIdentity, UidUsage, UsageSource } from '../../src/usage/source';
@@ -52,8 +52,8 @@ export function createCounters(
   }
 
   function daily(fromMs: number, toMs: number, read: typeof mobile | typeof byUid) {
-    const dateAt = (ms: number) => clock.wallTime(ms).slice(0, 10);
-    return datesIn({ start: dateAt(fromMs), end: addDays(dateAt(toMs - 1), 1) }).map((date) => {
+    const range = { start: dateAt(clock, fromMs), end: addDays(dateAt(clock, toMs - 1), 1) };
+    return datesIn(range).map((date) => {
       const [start, end] = midnightsOf(clock, singleDay(date));
       return { date, bytes: totalBytes(read(Math.max(start, fromMs), Math.min(end, toMs))) };
     });

@@ -17,6 +17,7 @@ export interface Ledger {
   carriedBytes: number;
   allowanceBytes: number;
   usedBytes: number;
+  freeBytes: number;
   evenShareBytes: number;
 }
 
@@ -53,6 +54,7 @@ export function ledgerOf(plan: Plan, days: Days, cycle: Cycle): Ledger {
     carriedBytes: supply.carried,
     allowanceBytes: supply.amount + supply.carried + totalBytes(datedUpTo(supply.topUps, seenFrom)),
     usedBytes: totalUseOf(ledgerDays),
+    freeBytes: sumOf(ledgerDays, (day) => day.freeBytes),
     evenShareBytes: sumOf(
       ledgerDays.slice(0, cycle.elapsedDays),
       ({ date }) => fixedTarget(supply, date).targetBytes,

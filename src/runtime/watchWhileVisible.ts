@@ -1,5 +1,5 @@
-import { addDays, MINUTE_MS } from '../calendar/dates';
-import { momentOf } from '../calendar/moment';
+import { MINUTE_MS } from '../calendar/dates';
+import { endOfDay, momentOf } from '../calendar/moment';
 import type { Services, Unsubscribe } from '../services';
 
 /** Refreshes now, on each return to the foreground, and each minute and midnight while in view. */
@@ -14,7 +14,7 @@ export function watchWhileVisible(
     if (!visible) return;
     refresh();
     const { now, today } = momentOf(clock);
-    const untilMidnight = clock.startOfHour(addDays(today, 1), 0) - now;
+    const untilMidnight = endOfDay(clock, today) - now;
     timer = setTimeout(() => setVisible(true), Math.min(MINUTE_MS, untilMidnight));
   }
 

@@ -1,4 +1,4 @@
-import { sumOf, totalBytes } from '../amounts/units';
+import { totalBytes } from '../amounts/units';
 import { ledgerOf, type Ledger, type LedgerDay } from '../budget/ledger';
 import { cycleBefore, cycleOn, type Cycle } from '../calendar/cycle';
 import { addDays, contains, type LocalDate } from '../calendar/dates';
@@ -12,7 +12,6 @@ export interface CycleStats extends Ledger {
   averageBytes: number;
   /** Null when nothing was used. */
   busiest: LedgerDay | null;
-  freeBytes: number;
   /** What a carrier match adds to the total beyond the bars. */
   carrierGapBytes: number;
   hasData: boolean;
@@ -40,16 +39,14 @@ export function cycleStatsOf(
 
   const elapsed = ledger.ledgerDays.slice(0, cycle.elapsedDays);
   const mostBytes = Math.max(...elapsed.map((day) => day.bytes));
-  const freeBytes = sumOf(elapsed, (day) => day.freeBytes);
   return {
     ...ledger,
     isCurrent,
     elapsed,
     averageBytes: ledger.usedBytes / cycle.elapsedDays,
     busiest: elapsed.find((day) => day.bytes > 0 && day.bytes === mostBytes) ?? null,
-    freeBytes,
     carrierGapBytes: ledger.usedBytes - totalBytes(elapsed),
-    hasData: mostBytes + freeBytes + ledger.usedBytes > 0,
+    hasData: mostBytes + ledger.freeBytes + ledger.usedBytes > 0,
     partlyRecorded: !isCurrent && !isFullyRecorded(days, cycle),
   };
 }

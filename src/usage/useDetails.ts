@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { addDays, singleDay, upToToday, type DateRange, type LocalDate } from '../calendar/dates';
-import { midnightsOf } from '../calendar/moment';
+import { endOfDay, midnightsOf } from '../calendar/moment';
 import { useWords } from '../i18n/useWords';
 import { useAppState, usePlan, useRuntime, useToday } from '../runtime/hooks';
 import { appRowsOf } from '../statistics/appRows';
@@ -71,7 +71,7 @@ export function usePeriods(date: LocalDate) {
     const { clock, usage } = services;
     const starts = PERIOD_HOURS.map((hour) => clock.startOfHour(date, hour));
     const begun = starts.filter((start) => start <= clock.now());
-    return usage.readPeriods([...begun, clock.startOfHour(addDays(date, 1), 0)]);
+    return usage.readPeriods([...begun, endOfDay(clock, date)]);
   }, [services, date]);
   return useDetail(details.hours, singleDay(date), read);
 }

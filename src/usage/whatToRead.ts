@@ -1,6 +1,6 @@
 import { cycleBefore, cycleOn } from '../calendar/cycle';
 import { addDays, datesIn, HOUR_MS, type LocalDate } from '../calendar/dates';
-import type { Moment } from '../calendar/moment';
+import { endOfDay, type Moment } from '../calendar/moment';
 import type { Plan } from '../plan/plan';
 import type { Clock } from '../services';
 import { TRUSTED_DAYS, type DayRecord, type Days } from './days';
@@ -12,10 +12,8 @@ const SETTLING_MS = 2 * HOUR_MS;
 export const READ_DEPTHS = ['background', 'routine', 'wholeCycle'] as const;
 export type ReadDepth = (typeof READ_DEPTHS)[number];
 
-const endOf = (clock: Clock, date: LocalDate) => clock.startOfHour(addDays(date, 1), 0);
-
 export function settlesAt(clock: Clock, date: LocalDate): number {
-  return endOf(clock, date) + SETTLING_MS;
+  return endOfDay(clock, date) + SETTLING_MS;
 }
 
 /** The days that today's figures rest on. */
@@ -43,7 +41,7 @@ export function whatToRead(plan: Plan, days: Days, depth: ReadDepth, at: Moment,
     if (date >= lastCycleStart && !isCountedAlike(day, plan, at.zone)) return true;
     if (day.settled) return false;
     // Once yesterday was read to its end, the background leaves it until a read can settle it.
-    const readToItsEnd = day.readAt >= endOf(clock, date) && day.readAt <= at.now;
+    const readToItsEnd = day.readAt >= endOfDay(clock, date) && day.readAt <= at.now;
     return depth !== 'background' || !readToItsEnd || at.now >= settlesAt(clock, date);
   }
 
