@@ -15,6 +15,11 @@ declare global {
 // On by default on Android. Without it, a tab that is left stays within reach of the keyboard.
 enableScreens();
 
+// As on Android, a field that is left takes its caret along. Chromium would seek one in every frame.
+addEventListener('focusin', ({ target }) => {
+  if (!(target instanceof HTMLInputElement)) getSelection()?.removeAllRanges();
+});
+
 const start = performance.now();
 
 void bootPhone().then((phone) => {

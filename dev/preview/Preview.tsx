@@ -8,7 +8,7 @@ import type { Runtime } from '../../src/runtime/createRuntime';
 import { RuntimeContext } from '../../src/runtime/hooks';
 import { colorsFor } from '../../src/theme/colors';
 import { ColorsContext, themedStyles, useSystemScheme } from '../../src/theme/theme';
-import './hiddenScreens.css';
+import './asOnAndroid.css';
 import { SidePanel } from './SidePanel';
 import { SystemBars } from './SystemBars';
 import { SystemScreen } from './SystemScreen';

@@ -7,3 +7,8 @@
   opacity: 0;
   content-visibility: hidden;
 }
+
+/* Android's text takes no caret. Here each tap would set one, and search the page for its place. */
+main {
+  user-select: none;
+}
