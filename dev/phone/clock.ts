@@ -1,18 +1,16 @@
 import memoizeOne from 'memoize-one';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/calendar/dates';
+import { remembered } from '../../src/remembered';
 import type { Clock } from '../../src/services';
 
-const formatters = new Map<string, Intl.DateTimeFormat>();
+// Swedish writes dates and times in ISO order.
+const formatterIn = remembered(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+);
 
-function wallTimeIn(timeZone: string, ms: number): string {
-  // Swedish writes dates and times in ISO order.
-  const formatter =
-    formatters.get(timeZone) ??
-    new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-  formatters.set(timeZone, formatter);
-  return formatter.format(ms).replace(' ', 'T');
-}
+const wallTimeIn = (zone: string, ms: number) => formatterIn(zone).format(ms).replace(' ', 'T');
 
 function offsetAt(zone: string, ms: number): number {
   return Date.parse(`${wallTimeIn(zone, ms)}Z`) - (ms - (ms % MINUTE_MS));

@@ -1,3 +1,5 @@
+import { remembered } from '../remembered';
+
 /** A calendar day as `YYYY-MM-DD`. It has no zone, and two of them compare as strings. */
 export type LocalDate = string;
 
@@ -12,7 +14,8 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Arithmetic runs in UTC, where every day has 24 hours and the phone's zone plays no part.
-const fromUtc = (ms: number): LocalDate => new Date(ms).toISOString().slice(0, 10);
+const fromUtc = remembered((ms: number): LocalDate => new Date(ms).toISOString().slice(0, 10));
+const toUtc = remembered((date: LocalDate) => Date.parse(date));
 
 export function isLocalDate(text: string): boolean {
   const ms = Date.parse(text);
@@ -20,12 +23,12 @@ export function isLocalDate(text: string): boolean {
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {
-  return fromUtc(Date.parse(date) + days * DAY_MS);
+  return fromUtc(toUtc(date) + days * DAY_MS);
 }
 
 /** Negative when `to` is the earlier one. */
 export function daysBetween(from: LocalDate, to: LocalDate): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return (toUtc(to) - toUtc(from)) / DAY_MS;
 }
 
 export function datesIn({ start, end }: DateRange): LocalDate[] {

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { roundAmount, roundDifference, type RoundedAmount, type Unit } from '../amounts/units';
 import { addDays, HOUR_MS, MINUTE_MS, type DateRange, type LocalDate } from '../calendar/dates';
+import { remembered } from '../remembered';
 import { LANGUAGES, type Language } from './languages';
 
 const DATE_STYLES = {
@@ -18,16 +19,12 @@ export type Format = ReturnType<typeof createFormat>;
 
 export function createFormat(language: Language, t: TFunction, uses24HourClock: boolean) {
   const marks = LANGUAGES[language];
-  const formatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
   // Wall-clock values are printed as if they were UTC, which keeps the engine's own zone out of it.
-  function print(utc: string, style: DateStyle): string {
-    formatters[style] ??= new Intl.DateTimeFormat(language, {
-      ...DATE_STYLES[style],
-      timeZone: 'UTC',
-    });
-    return formatters[style].format(Date.parse(utc));
-  }
+  const printerOf = remembered((style: DateStyle) => {
+    const formatter = new Intl.DateTimeFormat(language, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    return remembered((utc: string) => formatter.format(Date.parse(utc)));
+  });
 
   function number(value: number, decimals = 1): string {
     const [whole = '', fraction] = value.toFixed(decimals).split('.');
@@ -37,7 +34,7 @@ export function createFormat(language: Language, t: TFunction, uses24HourClock: 
 
   const units: Record<Unit, string> = { MB: t('units.MB'), GB: t('units.GB') };
   const rounded = ({ value, unit }: RoundedAmount) => `${number(value)} ${units[unit]}`;
-  const date = (day: LocalDate, style: DateStyle = 'short') => print(day, style);
+  const date = (day: LocalDate, style: DateStyle = 'short') => printerOf(style)(day);
 
   return {
     marks,
@@ -62,7 +59,8 @@ export function createFormat(language: Language, t: TFunction, uses24HourClock: 
         ? date(start, endStyle)
         : `${date(start)} – ${date(addDays(end, -1), endStyle)}`,
     /** Takes `HH:mm`. */
-    time: (time: string) => (uses24HourClock ? time : print(`1970-01-01T${time}Z`, 'twelveHour')),
+    time: (time: string) =>
+      uses24HourClock ? time : printerOf('twelveHour')(`1970-01-01T${time}Z`),
     age(ms: number) {
       if (ms < MINUTE_MS) return t('age.now');
       if (ms < HOUR_MS) return t('age.minutes', { value: Math.floor(ms / MINUTE_MS) });

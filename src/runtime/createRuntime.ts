@@ -12,6 +12,7 @@ import {
 import type { Services } from '../services';
 import { createQueue } from '../storage/queue';
 import { storedJson } from '../storage/storedJson';
+import { createAppListStorage } from '../usage/appListStorage';
 import { createDetails, rangeKey } from '../usage/details';
 import { createUsageStorage } from '../usage/usageStorage';
 import { createPublisher } from './publisher';
@@ -26,6 +27,7 @@ export function createRuntime(services: Services) {
   const details = createDetails();
   const planStorage = createPlanStorage(services.storage);
   const usageStorage = createUsageStorage(services.storage);
+  const appListStorage = createAppListStorage(services.storage);
   const preferenceStorage = storedJson(services.storage, 'preferences', preferencesSchema);
   const inTurn = createQueue();
 
@@ -41,17 +43,19 @@ export function createRuntime(services: Services) {
     const { plan, today, lastRead } = state;
     if (!plan) return;
     const key = rangeKey(cycleOn(plan, today), lastRead?.zone ?? state.zone);
-    await usageStorage.save(state, details.apps.answers.getState()[key]?.value, plan, today);
+    await appListStorage.save(details.apps.answers.getState()[key]?.value ?? null);
+    await usageStorage.save(state, plan, today);
   }
 
   async function load() {
-    const [plan, { usage, appList }, preferences] = await Promise.all([
+    const [plan, usage, appList, preferences] = await Promise.all([
       planStorage.load(),
       usageStorage.load(),
+      appListStorage.load(),
       preferenceStorage.read(),
     ]);
-    if (appList && usage.lastRead) {
-      const key = rangeKey(appList.scope, usage.lastRead.zone);
+    if (appList) {
+      const key = rangeKey(appList.scope, appList.zone);
       details.apps.answers.setState({ [key]: { status: 'ready', value: appList, revision: '' } });
     }
     // Asked here too, so that access granted while the app was closed skips the Permission screen.

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
+import { remembered } from '../remembered';
 import { useAppState } from '../runtime/hooks';
 import { colorsFor, type Colors, type Scheme } from './colors';
 
@@ -24,12 +25,7 @@ export function useScheme(): Scheme {
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const built = new Map<Colors, Styles>();
-  const stylesFor = (colors: Colors) => {
-    const styles = built.get(colors) ?? StyleSheet.create(build(colors));
-    built.set(colors, styles);
-    return styles;
-  };
+  const stylesFor = remembered((colors: Colors) => StyleSheet.create(build(colors)));
   return function useStyles() {
     return stylesFor(useColors());
   };

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { sumOf } from '../amounts/units';
 import { addDays, datesIn, daysBetween, type DateRange, type LocalDate } from '../calendar/dates';
+import { remembered } from '../remembered';
 import { countSchema } from '../storage/storedJson';
 
 /** Android keeps about 90 days of usage, then answers zero. */
@@ -29,12 +30,24 @@ export function mayBeForgotten(date: LocalDate, today: LocalDate): boolean {
   return daysBetween(date, today) > TRUSTED_DAYS;
 }
 
-export function firstDayWithUsage(days: Days): LocalDate | null {
-  let first: LocalDate | null = null;
+/** A refresh asks these of two years of days several times, so each set is walked only once. */
+const summaryOf = remembered((days: Days) => {
+  let firstUsed: LocalDate | null = null;
+  let [lastReadAt, lastReadNumber, used, idle] = [-Infinity, 0, 0, 0];
   for (const date in days) {
-    if (days[date]?.bytes && (first === null || date < first)) first = date;
+    const day = days[date];
+    if (!day) continue;
+    if (day.readAt > lastReadAt) lastReadAt = day.readAt;
+    if (day.readNumber > lastReadNumber) lastReadNumber = day.readNumber;
+    if (day.bytes === 0) idle++;
+    else used++;
+    if (day.bytes > 0 && (firstUsed === null || date < firstUsed)) firstUsed = date;
   }
-  return first;
+  return { firstUsed, lastReadAt, lastReadNumber, used, idle };
+}, new WeakMap());
+
+export function firstDayWithUsage(days: Days): LocalDate | null {
+  return summaryOf(days).firstUsed;
 }
 
 /** A zero from before the first usage, or read too late, may be Android's forgetting: no record. */
@@ -49,7 +62,7 @@ export function deviceBytesIn(days: Days, range: DateRange): number {
 }
 
 export function nextReadNumber(days: Days): number {
-  return Math.max(0, ...Object.values(days).map((day) => day.readNumber)) + 1;
+  return summaryOf(days).lastReadNumber + 1;
 }
 
 /** Of two copies of one read, the one that a clock set back has reopened is the newer. */
@@ -88,11 +101,11 @@ export function withRead(days: Days, read: Days, today: LocalDate): Days {
 
 /** Idle days are counted apart: they tell a quiet day from an unread one, and displace no usage. */
 function withoutOldest(days: Days): Days {
-  const dates = Object.keys(days);
-  if (dates.length <= KEPT_DAYS) return days;
+  const { used, idle } = summaryOf(days);
+  if (Math.max(used, idle) <= KEPT_DAYS) return days;
   const seen = { used: 0, idle: 0 };
   const kept: Record<LocalDate, DayRecord> = { ...days };
-  for (const date of dates.sort().reverse()) {
+  for (const date of Object.keys(days).sort().reverse()) {
     if (++seen[days[date]?.bytes ? 'used' : 'idle'] > KEPT_DAYS) delete kept[date];
   }
   return kept;
@@ -100,8 +113,9 @@ function withoutOldest(days: Days): Days {
 
 /** After the clock is set back, days that were read "later" may still gain usage. */
 export function unsettleAfter(days: Days, now: number): Days {
+  if (summaryOf(days).lastReadAt <= now) return days;
   const reopened = Object.entries(days)
     .filter(([, day]) => day.readAt > now)
     .map(([date, day]) => [date, { ...day, readAt: now, settled: false }] as const);
-  return reopened.length > 0 ? { ...days, ...Object.fromEntries(reopened) } : days;
+  return { ...days, ...Object.fromEntries(reopened) };
 }

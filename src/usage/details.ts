@@ -1,7 +1,7 @@
 import type { DateRange } from '../calendar/dates';
 import { createLookup } from './lookup';
 import type { DayTotal } from './source';
-import type { AppList } from './usageStorage';
+import type { AppList } from './appListStorage';
 
 export function rangeKey({ start, end }: DateRange, zone: string): string {
   return `${start} ${end} ${zone}`;

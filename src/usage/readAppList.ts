@@ -2,7 +2,7 @@ import { addDays, upToToday, type DateRange, type LocalDate } from '../calendar/
 import { midnightsOf } from '../calendar/moment';
 import type { Services } from '../services';
 import { deviceBytesIn, mayBeForgotten, TRUSTED_DAYS, type Days } from './days';
-import type { AppList } from './usageStorage';
+import type { AppList } from './appListStorage';
 
 /** Asks only about the days that Android surely still has, so that the rows add up to the total. */
 export async function readAppList(
@@ -14,6 +14,7 @@ export async function readAppList(
   const start = mayBeForgotten(range.start, today) ? addDays(today, -TRUSTED_DAYS) : range.start;
   const asked = upToToday({ start, end: range.end }, today);
   return {
+    zone: clock.zone(),
     scope: {
       ...range,
       deviceBytes: deviceBytesIn(days, asked),

@@ -24,8 +24,8 @@ async function launch(items, { unreadable = [], unwritable = [] } = {}) {
       return setItem(key, text);
     },
   });
-  const { usage } = await storage.load();
-  const save = (days, today = TODAY) => storage.save({ ...GRANTED, days }, undefined, PLAN, today);
+  const usage = await storage.load();
+  const save = (days, today = TODAY) => storage.save({ ...GRANTED, days }, PLAN, today);
   return { days: usage.days, save, writes };
 }
 

@@ -7,7 +7,6 @@ import type { Plan } from '../plan/plan';
 import type { Storage } from '../services';
 import { countSchema, dateSchema, instantSchema, storedJson } from '../storage/storedJson';
 import { dayRecordSchema, isNewer, nextReadNumber, type DayRecord, type Days } from './days';
-import { APP_KINDS } from './source';
 
 /** `failed` is a read that went wrong while Android still reported access as on. */
 export type Access = 'granted' | 'denied' | 'failed';
@@ -20,39 +19,12 @@ export interface Usage {
   everGranted: boolean;
 }
 
-const appSchema = v.object({
-  uid: v.number(),
-  packageName: v.nullable(v.string()),
-  label: v.string(),
-  bytes: v.number(),
-  kind: v.picklist(APP_KINDS),
-  foregroundBytes: v.number(),
-  iconUri: v.nullable(v.string()),
-  countedUids: v.array(v.number()),
-});
-
-const appsScopeSchema = v.object({
-  start: dateSchema,
-  end: dateSchema,
-  deviceBytes: countSchema,
-  /** The total of the days that were too long ago to ask about. It is not in `deviceBytes`. */
-  forgottenBytes: v.optional(countSchema, 0),
-});
-
-/** The apps of some days, with the device total that stood when they were read. */
-export interface AppList {
-  scope: v.InferOutput<typeof appsScopeSchema>;
-  apps: v.InferOutput<typeof appSchema>[];
-}
-
 const cacheSchema = v.object({
   lastReadAt: v.nullable(instantSchema),
   lastReadIn: v.nullable(v.object({ today: dateSchema, zone: v.string() })),
   days: v.array(v.object({ date: dateSchema, cycleStart: dateSchema, ...dayRecordSchema.entries })),
   /** Where the history's count of reads stood. A history that is past it was written later. */
   historyAt: v.optional(countSchema),
-  apps: v.array(appSchema),
-  appsScope: v.nullable(appsScopeSchema),
   permission: v.picklist(['granted', 'denied']),
   readFailed: v.boolean(),
   everGranted: v.boolean(),
@@ -63,12 +35,15 @@ const historySchema = v.record(v.pipe(v.string(), v.isoDate()), dayRecordSchema)
 /** This cycle and the last, and any day that would be lost because the history lacks it. */
 function daysToCache(days: Days, inHistory: Days, plan: Plan, today: LocalDate) {
   const cycle = cycleOn(plan, today);
-  const cycles = [cycleBefore(plan, cycle), upToToday(cycle, today)];
-  const cached = Object.entries(days).flatMap(([date, day]) => {
-    const own = cycles.find((range) => contains(range, date));
-    if (!own && day === inHistory[date]) return [];
-    return [{ date, cycleStart: (own ?? cycleOn(plan, date)).start, ...day }];
-  });
+  const last = cycleBefore(plan, cycle);
+  const recent = upToToday({ start: last.start, end: cycle.end }, today);
+  const cached = [];
+  for (const date in days) {
+    const day = days[date];
+    if (!day || (day === inHistory[date] && !contains(recent, date))) continue;
+    const { start } = [last, cycle].find((each) => contains(each, date)) ?? cycleOn(plan, date);
+    cached.push({ date, cycleStart: start, ...day });
+  }
   return cached.sort((a, b) => (a.date < b.date ? -1 : 1));
 }
 
@@ -113,7 +88,7 @@ export function createUsageStorage(storage: Storage) {
   }
 
   return {
-    async load(): Promise<{ usage: Usage; appList: AppList | null }> {
+    async load(): Promise<Usage> {
       // A cache that will not open is rebuilt. The history cannot be, so its failure stops the launch.
       const [cached, kept] = await Promise.all([
         cache.read().then(
@@ -129,19 +104,15 @@ export function createUsageStorage(storage: Storage) {
       const everGranted = cached?.everGranted || Object.keys(days).length > 0;
       const permission = cached?.permission ?? (everGranted ? 'granted' : 'denied');
       return {
-        usage: {
-          days,
-          lastRead:
-            lastReadAt && lastReadIn ? { now: Date.parse(lastReadAt), ...lastReadIn } : null,
-          access: cached?.readFailed ? 'failed' : permission,
-          everGranted,
-        },
-        appList: cached?.appsScope ? { scope: cached.appsScope, apps: cached.apps } : null,
+        days,
+        lastRead: lastReadAt && lastReadIn ? { now: Date.parse(lastReadAt), ...lastReadIn } : null,
+        access: cached?.readFailed ? 'failed' : permission,
+        everGranted,
       };
     },
 
     /** Never rejects: what could not be written is still in memory, and goes out with the next read. */
-    async save(usage: Usage, appList: AppList | undefined, plan: Plan, today: LocalDate) {
+    async save(usage: Usage, plan: Plan, today: LocalDate) {
       const { days, lastRead, access, everGranted } = usage;
       // The history goes first: the cache may hold the only copy of a day that it is about to drop.
       await saveHistory(days, today).catch(() => {});
@@ -151,8 +122,6 @@ export function createUsageStorage(storage: Storage) {
           lastReadIn: lastRead && { today: lastRead.today, zone: lastRead.zone },
           days: daysToCache(days, written, plan, today),
           historyAt: nextReadNumber(written),
-          apps: appList?.apps ?? [],
-          appsScope: appList?.scope ?? null,
           permission: access === 'granted' ? 'granted' : 'denied',
           readFailed: access === 'failed',
           everGranted,

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 
 import { GB } from '../../src/amounts/units';
+import appsInUsage from '../fixtures/storage-with-apps-in-usage.json';
 import beforeExtras from '../fixtures/storage-without-extras.json';
 import { after, launch, openApp, openTab, press, shown, tap, type, wait } from '../support/app';
 import { CHAT, phoneWith, used } from '../support/phone';
@@ -80,6 +81,15 @@ test('what was stored before plan extras existed opens whole', async () => {
   await openTab('Statistics');
   await press(/Earlier cycles/);
   expect(screen.getAllByTestId('cycle-row').at(-1)).toHaveTextContent(/Oct 4, 2026700\.0 MB/);
+});
+
+test('what was stored with every extra, and the apps inside the usage, opens whole', async () => {
+  const items = { ...appsInUsage };
+  await openApp({ now: '2027-01-08T14:25', items, fault: 'slow' });
+  expect(shown('today-target')).toHaveTextContent('696.0 MB');
+  await openTab('Statistics');
+  expect(shown('stat-total')).toHaveTextContent(/1\.3 GBof 22\.1 GB/);
+  expect(screen.getAllByTestId('app-row')[0]).toHaveTextContent(/Streamly604\.1 MB46%/);
 });
 
 test('refused notifications are explained until they are allowed', async () => {

@@ -1,4 +1,13 @@
-export const KEYS = ['plan', 'usage', 'history', 'history.copy', 'preferences', 'widget', 'alerts'];
+export const KEYS = [
+  'plan',
+  'usage',
+  'usage.apps',
+  'history',
+  'history.copy',
+  'preferences',
+  'widget',
+  'alerts',
+];
 
 /** A change that leaves a valid value, such as one digit, cannot be told from a true one. */
 export const DAMAGES = [
