@@ -28,10 +28,10 @@ declare global {
 }
 
 async function storeIfNone({ services }: Phone, change: PlanChange | undefined, createdAt: number) {
-  const plans = createPlanStorage(services.storage);
+  const plans = createPlanStorage(services);
   const { plan, planUnreadable } = await plans.load();
   if (!change || plan || planUnreadable) return;
-  await plans.save(changePlan(null, change, { ...momentOf(services.clock), now: createdAt }));
+  await plans.save(changePlan(null, change, momentOf({ ...services.clock, now: () => createdAt })));
 }
 
 function startScenario(scenario: ScenarioName): SavedPhone {

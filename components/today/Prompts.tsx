@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Budget } from '../../src/budget/budget';
-import { dateAt } from '../../src/calendar/moment';
 import { useWords } from '../../src/i18n/useWords';
-import { useAppState, useServices } from '../../src/runtime/hooks';
+import { useAppState } from '../../src/runtime/hooks';
 import { useSave } from '../shell/useSave';
 import { TextButton } from '../ui/Button';
 import { InsightCard } from '../ui/InsightCard';
@@ -44,10 +43,8 @@ export function PackRenewalPrompt({ budget: { plan, cycle, today } }: { budget: 
 export function MidCyclePrompt({ budget: { plan, cycle, usedBytes } }: { budget: Budget }) {
   const { t, format } = useWords();
   const { navigate } = useNavigation();
-  const { clock } = useServices();
   const dismiss = useDismiss('midCycle');
-  const setUpOn = dateAt(clock, Date.parse(plan.createdAt));
-  if (!dismiss || setUpOn <= cycle.start || plan.carrierMatches.length > 0) return null;
+  if (!dismiss || plan.setUpOn <= cycle.start || plan.carrierMatches.length > 0) return null;
 
   return (
     <InsightCard

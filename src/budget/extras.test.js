@@ -86,7 +86,7 @@ describe('rollover', () => {
   });
 
   test('does not carry an amount that was mistyped at setup', () => {
-    const mistyped = { ...plan, amountBytes: 300 * GB, createdAt: '2027-04-01T09:00:00.000Z' };
+    const mistyped = { ...plan, amountBytes: 300 * GB, setUpOn: '2027-04-01' };
     const corrected = changePlan(mistyped, { amountBytes: 30 * GB }, noonOf('2027-04-01'));
     expect(carried(corrected, { '2027-03-01': 15 })).toBe(15);
   });

@@ -10,11 +10,11 @@ import { dailyUseOf, totalUseOf } from './cycleUse';
 export function unusedBefore(plan: Plan, days: Days, cycle: DateRange): number | null {
   const last = cycleBefore(plan, cycle);
   if (!isFullyRecorded(days, last)) return null;
-  const { amountBytes, earlierAmounts, createdAt } = plan;
+  const { amountBytes, earlierAmounts, setUpOn } = plan;
   const atRenewal =
     earlierAmounts.find(({ until }) => contains(cycle, until))?.bytes ?? amountBytes;
   // In the cycle of Setup, an edit may as well correct a typing slip, so the smaller amount counts.
-  const amount = cycle.start <= createdAt ? Math.min(atRenewal, amountBytes) : atRenewal;
+  const amount = cycle.start <= setUpOn ? Math.min(atRenewal, amountBytes) : atRenewal;
   return Math.max(0, amount - totalUseOf(dailyUseOf(plan, days, last)));
 }
 

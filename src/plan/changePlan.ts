@@ -34,7 +34,13 @@ function basisOf(plan: Plan, match: CarrierMatch, today: LocalDate): string {
 /** The plan after a change. Throws rather than make one that could not be read back. */
 export function changePlan(before: Plan | null, change: PlanChange, { now, today }: Moment): Plan {
   const updatedAt = new Date(now).toISOString();
-  const plan = v.parse(planSchema, { createdAt: updatedAt, ...before, ...change, updatedAt });
+  const plan = v.parse(planSchema, {
+    createdAt: updatedAt,
+    setUpOn: today,
+    ...before,
+    ...change,
+    updatedAt,
+  });
 
   if (freeListOf(plan) !== freeListOf(before)) plan.freeListId = Math.max(now, plan.freeListId + 1);
   // The same array, so that an unrelated edit does not render every app row again.

@@ -37,6 +37,8 @@ export const planSchema = v.object({
   mode: v.picklist(MODES),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  /** The local date of `createdAt`, which can be a day off its date in UTC. */
+  setUpOn: dateSchema,
 
   pack: v.nullish(packSchema, null),
   topUps: listOf(entrySchema),
@@ -56,7 +58,7 @@ export type Plan = v.InferOutput<typeof planSchema>;
 export type Entry = v.InferOutput<typeof entrySchema>;
 export type CarrierMatch = v.InferOutput<typeof carrierMatchSchema>;
 export type PlanChange = Partial<
-  Omit<Plan, 'createdAt' | 'updatedAt' | 'freeListId' | 'earlierAmounts'>
+  Omit<Plan, 'createdAt' | 'updatedAt' | 'setUpOn' | 'freeListId' | 'earlierAmounts'>
 >;
 
 export function isFreeApp(plan: Pick<Plan, 'freeApps'>, packageName: string | null): boolean {

@@ -1,4 +1,4 @@
-import { phoneWith, PLAN, runTask, settle, used } from '../../test/support/phone';
+import { phoneWith, PLAN, runTask, setTime, settle, used } from '../../test/support/phone';
 import { GB } from '../amounts/units';
 import { createRuntime } from './createRuntime';
 import { selectBudget } from './state';
@@ -89,5 +89,23 @@ describe('whether access was ever granted', () => {
     expect(store.getState().access).toBe('failed');
     await refresh();
     expect(store.getState()).toMatchObject({ access: 'granted', everGranted: true });
+  });
+});
+
+describe.each([
+  ['on the morning of a renewal in Sydney', 'Australia/Sydney', '2027-03-31T21:30', 15],
+  ['on the evening before one in Lima', 'America/Lima', '2027-04-01T02:00', 45],
+])('Setup %s counts by its local date', (_, zone, now, carriedGigabytes) => {
+  const first = { ...PLAN, amountBytes: 60 * GB, rollover: true };
+
+  test.each(['typed', 'stored without that date'])('when the plan is %s', async (how) => {
+    const plan = how === 'typed' ? null : { ...first, createdAt: `${now}:00.000Z` };
+    const phone = phoneWith({ now, zone, plan, traffic: [used('2027-03-01', 15 * GB)] });
+    const { store, savePlan } = await runTask(phone);
+    if (!plan) await savePlan(first);
+    setTime('2027-04-02T12:00');
+    await savePlan({ amountBytes: 30 * GB });
+    await settle();
+    expect(selectBudget(store.getState()).carriedBytes).toBe(carriedGigabytes * GB);
   });
 });

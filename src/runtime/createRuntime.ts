@@ -25,7 +25,7 @@ export type Runtime = ReturnType<typeof createRuntime>;
 export function createRuntime(services: Services) {
   const store = createAppStore(services);
   const details = createDetails();
-  const planStorage = createPlanStorage(services.storage);
+  const planStorage = createPlanStorage(services);
   const usageStorage = createUsageStorage(services.storage);
   const appListStorage = createAppListStorage(services.storage);
   const preferenceStorage = storedJson(services.storage, 'preferences', preferencesSchema);

@@ -21,7 +21,7 @@ export interface CycleStats extends Ledger {
 /** The plan amount when a cycle ended. Cycles from before Setup can only go by today's. */
 function amountAtEndOf(plan: Plan, { end }: Cycle, today: LocalDate): number {
   const replaced = plan.earlierAmounts.find(({ until }) => end <= until && until <= today);
-  return replaced && end > plan.createdAt ? replaced.bytes : plan.amountBytes;
+  return replaced && end > plan.setUpOn ? replaced.bytes : plan.amountBytes;
 }
 
 /** The figures of the cycle that holds `date`, be it this one or one that has ended. */

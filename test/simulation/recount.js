@@ -49,7 +49,7 @@ function carriedInto(plan, countOn, cycle, isLastCycleOnRecord) {
   );
   const inForce = replaced?.bytes ?? plan.amountBytes;
   // No amount is known from before Setup, and in doubt the app promises less.
-  const endedBeforeSetup = cycle.first <= dayOf(plan.createdAt.slice(0, 10));
+  const endedBeforeSetup = cycle.first <= dayOf(plan.setUpOn);
   const amount = endedBeforeSetup ? Math.min(inForce, plan.amountBytes) : inForce;
 
   const { first, last } = cycleAround(plan, cycle.first - 1);
