@@ -1,12 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { DAY_MS } from '../src/calendar/dates';
 import { momentOf } from '../src/calendar/moment';
 import { changePlan } from '../src/plan/changePlan';
 import type { PlanChange } from '../src/plan/plan';
 import { createPlanStorage } from '../src/plan/planStorage';
+import { createBrowserPhone } from './phone/browserPhone';
 import { createClock, hostZone } from './phone/clock';
-import { createPhone, type Phone, type PhoneState } from './phone/phone';
+import type { Phone, PhoneState } from './phone/phone';
 import { sampleTraffic } from './phone/sampleTraffic';
 import type { Traffic } from './phone/traffic';
 import { SCENARIOS, type NamedScenario, type ScenarioName } from './scenarios';
@@ -64,7 +63,7 @@ export async function bootPhone(): Promise<Phone> {
 
   if (window.gigadayScenario) {
     const { plan, access, traffic } = window.gigadayScenario;
-    const phone = createPhone(AsyncStorage, traffic, { access, languageTags });
+    const phone = createBrowserPhone(traffic, { access, languageTags });
     await storeIfNone(phone, plan, Date.now());
     return phone;
   }
@@ -75,7 +74,7 @@ export async function bootPhone(): Promise<Phone> {
     life,
     createClock(() => saved.startedAt, hostZone),
   );
-  const phone = createPhone(AsyncStorage, [...sample, ...saved.added], {
+  const phone = createBrowserPhone([...sample, ...saved.added], {
     ...saved.state,
     languageTags,
   });

@@ -61,7 +61,12 @@ function createEvent<Args extends unknown[]>() {
 export type Phone = ReturnType<typeof createPhone>;
 
 /** A simulated phone. It holds raw traffic and Android's switches, and does no budget maths. */
-export function createPhone(storage: Storage, traffic: Traffic[], initial: Partial<PhoneState>) {
+export function createPhone(
+  storage: Storage,
+  traffic: Traffic[],
+  initial: Partial<PhoneState>,
+  beforeAnswering?: () => Promise<unknown>,
+) {
   const state = createStore<PhoneState>(() => ({ ...FACTORY_STATE, ...initial }));
   const { getState: get, setState: set } = state;
   const visibility = createEvent<[visible: boolean]>();
@@ -75,6 +80,7 @@ export function createPhone(storage: Storage, traffic: Traffic[], initial: Parti
 
   const counters = createCounters(traffic, clock, async (count) => {
     queries += count;
+    await beforeAnswering?.();
     if (get().fault === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_READ_MS));
     if (get().access === 'denied') throw new Error('Usage access is off');
     if (get().fault === 'throws') throw new Error('The counters did not answer');
