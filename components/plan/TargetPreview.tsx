@@ -1,10 +1,11 @@
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Budget } from '../../src/budget/budget';
 import { previewChange } from '../../src/budget/preview';
 import { useWords } from '../../src/i18n/useWords';
 import type { PlanChange } from '../../src/plan/plan';
-import { useAppState, usePlan } from '../../src/runtime/hooks';
+import { useAppState, useBudget, usePlan } from '../../src/runtime/hooks';
 import { RADIUS } from '../../src/theme/metrics';
 import { themedStyles } from '../../src/theme/theme';
 import type { DayTotal } from '../../src/usage/source';
@@ -25,13 +26,14 @@ export function TargetPreview({ change, freeDays, explain }: TargetPreviewProps)
   const styles = useStyles();
   const { t, format } = useWords();
   const plan = usePlan();
-  const state = useAppState((whole) => whole);
-  const { before, after, clearsMatch } = previewChange(state, plan, change ?? {}, freeDays ?? []);
+  const before = useBudget();
+  const usage = useAppState(useShallow(({ days, today, zone }) => ({ days, today, zone })));
+  const { after, clearsMatch } = previewChange(plan, change ?? {}, usage, freeDays ?? []);
 
   const [was, willBe] = [before, after].map(
     (budget) => budget && format.amount(budget.today.targetBytes),
   );
-  const explanation = change && after && explain?.(after);
+  const explanation = change && before && after && explain?.(after);
 
   return (
     <View style={layout.tightStack}>

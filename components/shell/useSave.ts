@@ -1,6 +1,4 @@
-import { momentOf } from '../../src/calendar/moment';
 import { useWords } from '../../src/i18n/useWords';
-import { clearsCarrierMatch } from '../../src/plan/changePlan';
 import type { PlanChange } from '../../src/plan/plan';
 import type { Runtime } from '../../src/runtime/createRuntime';
 import { useRuntime } from '../../src/runtime/hooks';
@@ -12,10 +10,9 @@ export function useSave() {
   const toast = useToast();
   const { t } = useWords();
 
-  async function report(saving: Promise<void>, success: Parameters<typeof toast>[0]) {
+  async function report(saving: Promise<Parameters<typeof toast>[0]>) {
     try {
-      await saving;
-      toast(success);
+      toast(await saving);
       return true;
     } catch {
       toast({ tone: 'over', text: t('errors.save') });
@@ -25,16 +22,17 @@ export function useSave() {
 
   return {
     savePreferences: (change: Parameters<Runtime['savePreferences']>[0]) =>
-      report(runtime.savePreferences(change), null),
+      report(runtime.savePreferences(change).then(() => null)),
     savePlan(change: PlanChange) {
       const { plan } = runtime.store.getState();
-      const clearsMatch =
-        plan && clearsCarrierMatch(plan, change, momentOf(runtime.services.clock));
       return report(
-        runtime.savePlan(change),
-        clearsMatch
-          ? { tone: 'warning', text: t('match.cleared') }
-          : plan && { tone: 'good', text: t('plan.saved'), isBrief: true },
+        runtime
+          .savePlan(change)
+          .then(({ clearedMatch }) =>
+            clearedMatch
+              ? { tone: 'warning', text: t('match.cleared') }
+              : plan && { tone: 'good', text: t('plan.saved'), isBrief: true },
+          ),
       );
     },
   };

@@ -1,9 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useWords } from '../../src/i18n/useWords';
 import { useAppState, useServices } from '../../src/runtime/hooks';
+import type { AppState } from '../../src/runtime/state';
 import { colorsFor } from '../../src/theme/colors';
 import { RADIUS, SPACE } from '../../src/theme/metrics';
 import { ColorsContext, useColors, useSystemScheme } from '../../src/theme/theme';
@@ -15,11 +17,15 @@ import { Notice } from '../ui/Notice';
 import { Caption, Text } from '../ui/Text';
 import { WidgetPreview } from './WidgetPreview';
 
+function selectShown({ snapshot, now, zone, preferences }: AppState) {
+  return { snapshot, now, zone, accent: preferences.accent };
+}
+
 export function WidgetOffer({ kind }: { kind: WidgetKind }) {
   const { t } = useWords();
   const { widgets } = useServices();
   const { heroFrom, heroTo } = useColors();
-  const { snapshot, now, zone, preferences } = useAppState((state) => state);
+  const { snapshot, now, zone, accent } = useAppState(useShallow(selectShown));
   // The home screen is light or dark as the phone is, whatever the app is set to.
   const scheme = useSystemScheme();
   const [canPin, setCanPin] = useState(true);
@@ -27,7 +33,7 @@ export function WidgetOffer({ kind }: { kind: WidgetKind }) {
   return (
     <Card style={styles.card}>
       <LinearGradient colors={[heroTo, heroFrom]} style={styles.wallpaper}>
-        <ColorsContext value={colorsFor(preferences.accent, scheme)}>
+        <ColorsContext value={colorsFor(accent, scheme)}>
           {snapshot && <WidgetPreview {...{ kind, snapshot, scheme, now, zone }} />}
         </ColorsContext>
       </LinearGradient>

@@ -114,7 +114,9 @@ describe('rollover', () => {
     const matched = { ...plan, carrierMatches: [match] };
     const usage = { '2027-03-01': [10, 1] };
     const change = withFreeApps(matched, daysWith(usage), '2027-04-03', freeApps);
-    expect(clearsCarrierMatch(matched, change, noonOf('2027-04-03'))).toBe(true);
+    expect(
+      clearsCarrierMatch(matched, change, changePlan(matched, change, noonOf('2027-04-03'))),
+    ).toBe(true);
     expect(carried(changePlan(matched, change, noonOf('2027-04-03')), usage, '2027-04-03')).toBe(2);
   });
 

@@ -3,28 +3,27 @@ import { singleDay, type LocalDate } from '../calendar/dates';
 import { changePlan, clearsCarrierMatch } from '../plan/changePlan';
 import { entriesIn } from '../plan/entries';
 import type { Plan, PlanChange } from '../plan/plan';
-import { figuresOf, selectBudget, type AppState } from '../runtime/state';
+import { figuresOf, type AppState } from '../runtime/state';
 import type { DayTotal } from '../usage/source';
 import type { Budget } from './budget';
 
 /** What saving a change would do to today. `freeDays` stands in for a new free list's first read. */
 export function previewChange(
-  state: AppState,
   plan: Plan,
   change: PlanChange,
-  freeDays: DayTotal[] = [],
+  { days, today, zone }: Pick<AppState, 'days' | 'today' | 'zone'>,
+  freeDays: DayTotal[],
 ) {
-  const changed = changePlan(plan, change, state);
-  const days = { ...state.days };
-  for (const { date, bytes } of freeDays) {
+  // Nothing is saved, so the time of the edit plays no part.
+  const changed = changePlan(plan, change, { now: 0, today, zone });
+  const recounted = freeDays.flatMap(({ date, bytes }) => {
     const day = days[date];
-    if (day) days[date] = { ...day, free: { listId: changed.freeListId, bytes } };
-  }
-  const before = selectBudget(state);
+    return day ? [[date, { ...day, free: { listId: changed.freeListId, bytes } }] as const] : [];
+  });
+  const counted = recounted.length > 0 ? { ...days, ...Object.fromEntries(recounted) } : days;
   return {
-    before,
-    after: before && figuresOf(changed, days, state.today, state.zone).budget,
-    clearsMatch: clearsCarrierMatch(plan, change, state),
+    after: figuresOf(changed, counted, today, zone).budget,
+    clearsMatch: clearsCarrierMatch(plan, change, changed),
   };
 }
 

@@ -22,14 +22,19 @@ test.each([
   ['the reserve', false, { reservePercent: 7 }],
   ['a big day', false, { bigDays: [entry(4, '2027-04-20', 2)] }],
 ])('changing %s: clears the carrier match is %s', (_, clears, change) => {
-  expect(clearsCarrierMatch(plan, change, noonOf('2027-04-12'))).toBe(clears);
+  expect(clearsCarrierMatch(plan, change, changePlan(plan, change, noonOf('2027-04-12')))).toBe(
+    clears,
+  );
   expect(changePlan(plan, change, noonOf('2027-04-12')).carrierMatches).toEqual(
     clears ? [] : [match],
   );
 });
 
 test('removing a match on purpose is not reported as a side effect', () => {
-  expect(clearsCarrierMatch(plan, { carrierMatches: [] }, noonOf('2027-04-12'))).toBe(false);
+  const change = { carrierMatches: [] };
+  expect(clearsCarrierMatch(plan, change, changePlan(plan, change, noonOf('2027-04-12')))).toBe(
+    false,
+  );
 });
 
 test('several edits in a day log only the amount that the day began with', () => {

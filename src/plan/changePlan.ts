@@ -61,8 +61,8 @@ export function changePlan(before: Plan | null, change: PlanChange, { now, today
 }
 
 /** Whether a change takes a carrier match away as a side effect. */
-export function clearsCarrierMatch(before: Plan, change: PlanChange, moment: Moment): boolean {
-  const kept = changePlan(before, change, moment).carrierMatches.map(({ id }) => id);
+export function clearsCarrierMatch(before: Plan, change: PlanChange, after: Plan): boolean {
+  const kept = after.carrierMatches.map(({ id }) => id);
   const wanted = change.carrierMatches ?? before.carrierMatches;
   return wanted.some(({ id }) => !kept.includes(id));
 }

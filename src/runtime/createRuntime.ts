@@ -1,7 +1,7 @@
 import { cycleOn } from '../calendar/cycle';
 import { momentOf } from '../calendar/moment';
 import { createI18n } from '../i18n/createI18n';
-import { changePlan } from '../plan/changePlan';
+import { changePlan, clearsCarrierMatch } from '../plan/changePlan';
 import type { PlanChange } from '../plan/plan';
 import { createPlanStorage } from '../plan/planStorage';
 import {
@@ -81,10 +81,10 @@ export function createRuntime(services: Services) {
     });
   }
 
-  function saveInTurn(save: () => Promise<void>): Promise<void> {
+  function saveInTurn<Outcome>(save: () => Promise<Outcome>): Promise<Outcome> {
     return inTurn(async () => {
       if (store.getState().storage !== 'open') throw new Error('The storage is not open');
-      await save();
+      return save();
     });
   }
 
@@ -103,11 +103,13 @@ export function createRuntime(services: Services) {
     /** Shows a change only once it is stored. Rejects, with nothing changed, if it cannot be. */
     savePlan: (change: PlanChange) =>
       saveInTurn(async () => {
-        const plan = changePlan(store.getState().plan, change, momentOf(services.clock));
+        const before = store.getState().plan;
+        const plan = changePlan(before, change, momentOf(services.clock));
         await planStorage.save(plan);
         store.setState({ plan, planUnreadable: false });
         void publish();
         void refresh();
+        return { clearedMatch: before !== null && clearsCarrierMatch(before, change, plan) };
       }),
 
     savePreferences: (change: (current: Preferences) => Partial<Preferences>) =>
