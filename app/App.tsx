@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PlanEditsProvider } from '../components/plan/PlanEdits';
 import { FullScreenState } from '../components/shell/FullScreenState';
+import { Themed } from '../components/shell/Themed';
 import { ToastProvider } from '../components/shell/Toast';
 import { Button } from '../components/ui/Button';
 import { LargeTextProvider } from '../components/ui/LargeText';
@@ -15,8 +16,7 @@ import { useWords } from '../src/i18n/useWords';
 import type { Runtime } from '../src/runtime/createRuntime';
 import { RuntimeContext, useAppState, useRuntime } from '../src/runtime/hooks';
 import { watchWhileVisible } from '../src/runtime/watchWhileVisible';
-import { colorsFor } from '../src/theme/colors';
-import { ColorsContext, useScheme } from '../src/theme/theme';
+import { useColors, useScheme } from '../src/theme/theme';
 import { Navigator } from './Navigator';
 
 function Launch() {
@@ -43,15 +43,14 @@ function Launch() {
   );
 }
 
-function ThemedRoot() {
+function Window() {
   const scheme = useScheme();
-  const accent = useAppState((state) => state.preferences.accent);
-  const colors = colorsFor(accent, scheme);
+  const colors = useColors();
 
   useEffect(() => void setBackgroundColorAsync(colors.canvas), [colors]);
 
   return (
-    <ColorsContext value={colors}>
+    <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.canvas }]}>
         {/* An edge-to-edge window is not resized for the keyboard, so the whole app makes room. */}
@@ -65,7 +64,7 @@ function ThemedRoot() {
           </LargeTextProvider>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </ColorsContext>
+    </>
   );
 }
 
@@ -74,7 +73,9 @@ export function App({ runtime }: { runtime: Runtime }) {
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
-        <ThemedRoot />
+        <Themed>
+          <Window />
+        </Themed>
       </I18nextProvider>
     </RuntimeContext>
   );

@@ -9,12 +9,13 @@ import { Segmented } from '../../components/ui/Segmented';
 import { useWords } from '../../src/i18n/useWords';
 import { SCHEME_CHOICES } from '../../src/preferences/preferences';
 import { useAppState } from '../../src/runtime/hooks';
-import { ACCENT_NAMES } from '../../src/theme/colors';
+import { ACCENT_NAMES, type AccentName } from '../../src/theme/colors';
 
 export default function AppearanceScreen() {
   const { t } = useWords();
   const { savePreferences } = useSave();
   const chosen = useAppState((state) => state.preferences);
+  const chooseAccent = (accent: AccentName) => void savePreferences(() => ({ accent }));
 
   return (
     <Screen title={t('appearance.title')} subtitle={t('appearance.intro')}>
@@ -34,7 +35,7 @@ export default function AppearanceScreen() {
             key={accent}
             name={accent}
             checked={accent === chosen.accent}
-            onChoose={() => void savePreferences(() => ({ accent }))}
+            onChoose={chooseAccent}
           />
         ))}
       </View>

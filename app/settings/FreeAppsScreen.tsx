@@ -61,8 +61,10 @@ export default function FreeAppsScreen({ route }: ScreenProps<'FreeApps'>) {
   useWarnBeforeLeaving(isChanged && !saving);
 
   function toggle(app: FreeAppChoice) {
-    const others = freeApps.filter(({ packageName }) => packageName !== app.packageName);
-    setFreeApps(isPicked(app) ? others : [...others, app]);
+    setFreeApps((current) => {
+      const others = current.filter(({ packageName }) => packageName !== app.packageName);
+      return others.length < current.length ? others : [...others, app];
+    });
   }
 
   return (
@@ -71,9 +73,7 @@ export default function FreeAppsScreen({ route }: ScreenProps<'FreeApps'>) {
       subtitle={t('freeApps.hint')}
       items={found}
       keyOf={(app) => app.packageName}
-      renderRow={(app) => (
-        <FreeAppRow {...app} checked={isPicked(app)} onToggle={() => toggle(app)} />
-      )}
+      renderRow={(app) => <FreeAppRow app={app} checked={isPicked(app)} onToggle={toggle} />}
       footer={
         <>
           {!isCramped && preview}

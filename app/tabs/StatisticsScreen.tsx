@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { FiguresGate } from '../../components/shell/FiguresGate';
+import { CyclePicker, type ShownCycle } from '../../components/statistics/CyclePicker';
 import { CycleReport } from '../../components/statistics/CycleReport';
 import { MenuCard } from '../../components/ui/MenuCard';
-import { Segmented } from '../../components/ui/Segmented';
 import { cycleBefore, cycleOn } from '../../src/calendar/cycle';
 import { useWords } from '../../src/i18n/useWords';
 import { usePlan, useToday } from '../../src/runtime/hooks';
@@ -14,24 +14,14 @@ export default function StatisticsScreen() {
   const { navigate } = useNavigation();
   const plan = usePlan();
   const cycle = cycleOn(plan, useToday());
-  const [shown, setShown] = useState<'this' | 'last'>('this');
+  const [shown, setShown] = useState<ShownCycle>('this');
 
   return (
     <FiguresGate title={t('tabs.Statistics')}>
       <CycleReport
         title={t('tabs.Statistics')}
         date={(shown === 'this' ? cycle : cycleBefore(plan, cycle)).start}
-        picker={
-          <Segmented
-            label={t('cycle.title')}
-            options={[
-              { value: 'this', label: t('stats.thisCycle') },
-              { value: 'last', label: t('stats.lastCycle'), testID: 'show-last-cycle' },
-            ]}
-            value={shown}
-            onChange={setShown}
-          />
-        }
+        picker={<CyclePicker value={shown} onChange={setShown} />}
         below={
           <MenuCard
             icon="albums-outline"

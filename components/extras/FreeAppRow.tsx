@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import type { FreeAppChoice } from '../../src/plan/freeAppChoices';
 import { AppIcon } from '../statistics/AppIcon';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -7,19 +8,19 @@ import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 interface Props {
-  label: string;
-  iconUri: string | null;
+  app: FreeAppChoice;
   checked: boolean;
-  onToggle: () => void;
+  onToggle: (app: FreeAppChoice) => void;
 }
 
-export function FreeAppRow({ label, iconUri, checked, onToggle }: Props) {
+export function FreeAppRow({ app, checked, onToggle }: Props) {
+  const { label, iconUri } = app;
   return (
     <Tappable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      onPress={onToggle}
+      onPress={() => onToggle(app)}
       style={[layout.row, styles.row]}
     >
       <AppIcon kind="app" iconUri={iconUri} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { cycleOn } from '../../src/calendar/cycle';
@@ -81,14 +82,17 @@ export function PerDayLine() {
 
 export function SavePlanButton({ label }: { label: string }) {
   const { canSave, save } = usePlanDraft();
+  const [saving, setSaving] = useState(false);
   return (
     <Button
       testID="plan-save"
       label={label}
       disabled={!canSave}
+      busy={saving}
       onPress={() => {
         Keyboard.dismiss();
-        void save();
+        setSaving(true);
+        void save().then(() => setSaving(false));
       }}
     />
   );

@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 interface Props {
   name: AccentName;
   checked: boolean;
-  onChoose: () => void;
+  onChoose: (name: AccentName) => void;
 }
 
 /** A small hero card in an accent's own colours. */
@@ -29,7 +29,7 @@ export function AccentCard({ name, checked, onChoose }: Props) {
   return (
     <Radio
       checked={checked}
-      onChoose={onChoose}
+      onChoose={() => onChoose(name)}
       style={[styles.card, useLargeText() ? layout.wholeLine : layout.halfLine, frame]}
     >
       <LinearGradient

@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSlice } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Header, ScreenFrame, useContentPadding, type HeaderProps } from './Screen';
+import { useInBatches } from './useInBatches';
 
 // Left on, the list follows a row to its new rank whenever the order changes.
 const STAY_PUT = { disabled: true };
@@ -16,18 +17,21 @@ interface Props<Item> extends HeaderProps {
   /** Goes between the title and the rows. */
   children?: ReactNode;
   footer?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A screen that ends in a card of rows, of which only those near the screen are mounted. */
 export function ListScreen<Item>(props: Props<Item>) {
-  const { items, keyOf, renderRow, children, footer, ...header } = props;
+  const { items, keyOf, renderRow, children, footer, ref, ...header } = props;
+  const rows = useInBatches(items);
   const padding = useContentPadding();
 
   return (
     <ScreenFrame footer={footer}>
       <FlashList
+        ref={ref}
         tabIndex={0}
-        data={items}
+        data={rows}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => (
           <CardSlice index={index} count={items.length}>

@@ -6,6 +6,7 @@ import { useWords } from '../../src/i18n/useWords';
 import { Button } from '../ui/Button';
 import { FullScreenState } from './FullScreenState';
 import { PausedWhenHidden } from './PausedWhenHidden';
+import { Themed } from './Themed';
 
 function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useWords();
@@ -28,7 +29,9 @@ function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
 export function ScreenBoundary({ children }: PropsWithChildren) {
   return (
     <PausedWhenHidden>
-      <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>
+      <Themed>
+        <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>
+      </Themed>
     </PausedWhenHidden>
   );
 }

@@ -21,10 +21,35 @@ const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
 ];
 const TAB_WIDTH = 94;
 
+type TabProps = (typeof TABS)[number] &
+  Pick<BottomTabBarProps, 'navigation'> & { selected: boolean };
+
+function Tab({ name, icon, selected, navigation }: TabProps) {
+  const styles = useStyles();
+  const { device } = useServices();
+  const label = useWords().t(`tabs.${name}`);
+  const color = selected ? 'onTabSelection' : 'onHeroSoft';
+  return (
+    <Tappable
+      role="tab"
+      aria-label={label}
+      aria-selected={selected}
+      onPress={() => {
+        device.tick();
+        navigation.navigate(name);
+      }}
+      style={[layout.centered, styles.tab]}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <FitText variant="smallLabel" color={color}>
+        {label}
+      </FitText>
+    </Tappable>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { t } = useWords();
-  const { device } = useServices();
   const offset = useEased(state.index * TAB_WIDTH, 'slide');
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   if (useKeyboardShown()) return null;
@@ -33,28 +58,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View style={[styles.capsule, { bottom: insets.bottom + 14 }]}>
       <View role="tablist" style={styles.tabs}>
         <Animated.View style={[styles.selection, slide]} />
-        {TABS.map(({ name, icon }, index) => {
-          const selected = index === state.index;
-          const color = selected ? 'onTabSelection' : 'onHeroSoft';
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-label={t(`tabs.${name}`)}
-              aria-selected={selected}
-              onPress={() => {
-                device.tick();
-                navigation.navigate(name);
-              }}
-              style={[layout.centered, styles.tab]}
-            >
-              <Icon name={icon} size={22} color={color} />
-              <FitText variant="smallLabel" color={color}>
-                {t(`tabs.${name}`)}
-              </FitText>
-            </Tappable>
-          );
-        })}
+        {TABS.map((tab, index) => (
+          <Tab key={tab.name} {...tab} selected={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

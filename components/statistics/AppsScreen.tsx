@@ -1,7 +1,10 @@
-import { useDeferredValue, useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { DateRange } from '../../src/calendar/dates';
 import { useWords } from '../../src/i18n/useWords';
+import type { AppRow } from '../../src/statistics/appRows';
 import { searchApps } from '../../src/statistics/searchApps';
 import { useAppRows } from '../../src/usage/useDetails';
 import { ListScreen } from '../shell/ListScreen';
@@ -19,8 +22,6 @@ import { DetailState } from './DetailState';
 interface Props extends HeaderProps {
   subtitle: string;
   range: DateRange;
-  /** A control that picks the range. It stays while the report under it is replaced. */
-  picker?: ReactNode;
   /** Leaves the list out, for days that are known to hold nothing. */
   withoutApps?: boolean;
 }
@@ -28,7 +29,6 @@ interface Props extends HeaderProps {
 /** A report on some days that ends in their apps. A search puts the report away to make room. */
 export function AppsScreen({
   range,
-  picker,
   withoutApps,
   subtitle,
   children,
@@ -36,27 +36,27 @@ export function AppsScreen({
 }: PropsWithChildren<Props>) {
   const { t } = useWords();
   const apps = useAppRows(range);
+  const list = useRef<FlashListRef<AppRow>>(null);
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
-  // The old report goes at once, and the new one is rendered without holding up the tap.
-  const isReady = useDeferredValue(range.start) === range.start;
-  // The rows start below the first screenful, so they wait for the report.
-  const showsApps = useDeferredValue(isReady, false) && isReady && !withoutApps;
-  const rows = showsApps ? searchApps(apps.value ?? [], query ?? '') : [];
+  const rows = withoutApps ? [] : searchApps(apps.value ?? [], query ?? '');
+
+  function toggleSearch() {
+    list.current?.scrollToTop({ animated: false });
+    setQuery(isSearching ? null : '');
+  }
 
   return (
     <ListScreen
-      // A new list starts at its top, where the search field is.
-      key={String(isSearching)}
+      ref={list}
       {...header}
       subtitle={<Freshness of={subtitle} />}
       items={rows}
       keyOf={(row) => String(row.uid)}
       renderRow={(row) => <AppUsageRow testID="app-row" row={row} date={range.start} />}
     >
-      {!isSearching && picker}
-      {!isSearching && isReady && <Rise style={layout.stack}>{children}</Rise>}
-      {showsApps && (
+      <Rise style={isSearching ? styles.putAway : layout.stack}>{children}</Rise>
+      {!withoutApps && (
         <>
           <SectionTitle title={t('apps.title')}>
             {apps.status === 'loading' && rows.length > 0 && <Spinner />}
@@ -64,7 +64,7 @@ export function AppsScreen({
               <BareIconButton
                 icon={isSearching ? 'close' : 'search-outline'}
                 label={t(isSearching ? 'apps.closeSearch' : 'apps.search')}
-                onPress={() => setQuery(isSearching ? null : '')}
+                onPress={toggleSearch}
               />
             )}
           </SectionTitle>
@@ -78,3 +78,5 @@ export function AppsScreen({
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({ putAway: { display: 'none' } });

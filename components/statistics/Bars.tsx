@@ -12,6 +12,9 @@ const WIDEST_BAR = 16;
 // Without some room for labels, the library cuts off both ends of its line.
 const LINE_ROOM = 8;
 
+// Left alone, it mounts an empty text under every bar.
+const noLabel = () => null;
+
 export const heightOf = (bytes: number, topBytes: number) =>
   Math.max(LEAST_BAR_HEIGHT, PLOT_HEIGHT * fractionOf(bytes, topBytes));
 
@@ -32,6 +35,7 @@ export const Bars = memo(function Bars({ series, width }: { series: Series; widt
         data={Array.from({ length: slots }, (_, index) => bars[index]).map((bar) => ({
           value: heightOf(bar?.bytes ?? 0, topBytes),
           frontColor: bar ? colors[bar.isOver ? 'overBar' : 'bar'] : colors.border,
+          labelComponent: noLabel,
         }))}
         maxValue={PLOT_HEIGHT}
         height={PLOT_HEIGHT}

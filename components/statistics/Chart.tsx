@@ -11,10 +11,10 @@ import { FitText } from '../ui/FitText';
 import { useLargeText } from '../ui/LargeText';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { BarButtons } from './BarButtons';
 import { Bars, barWidthIn, heightOf, PLOT_HEIGHT } from './Bars';
 
 const AXIS_WIDTH = 46;
-const ACTIVATE = [{ name: 'activate' }];
 const RULES = [0, 0.5, 1];
 
 interface Props {
@@ -35,6 +35,7 @@ export function Chart({ series, captions, selected, onSelect }: Props) {
   const { bars, topBytes } = series;
   const drawnSeries = useDeferredValue(series);
   const slot = width / series.slots;
+  const chosen = bars[selected];
 
   function select(wanted: number) {
     const index = Math.max(0, Math.min(bars.length - 1, wanted));
@@ -74,30 +75,18 @@ export function Chart({ series, captions, selected, onSelect }: Props) {
         </View>
         <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
           <View collapsable={false} style={[StyleSheet.absoluteFill, styles.slots]}>
-            {bars.map(({ bytes, isOver, name, remark }, index) => (
-              <View
-                key={index}
-                accessible
-                tabIndex={0}
-                role="button"
-                aria-label={[name, format.amount(bytes), remark].filter(Boolean).join(', ')}
-                accessibilityActions={ACTIVATE}
-                onAccessibilityAction={() => select(index)}
-                onFocus={() => select(index)}
-                style={[styles.slot, { width: slot }, index === selected && styles.chosenSlot]}
-              >
-                {index === selected && (
-                  <View
-                    style={[
-                      styles.chosenBar,
-                      isOver && styles.over,
-                      { width: barWidthIn(slot), height: heightOf(bytes, topBytes) },
-                    ]}
-                  />
-                )}
-                {bytes > topBytes && <View style={styles.cut} />}
+            {chosen && (
+              <View style={[styles.chosenSlot, { left: selected * slot, width: slot }]}>
+                <View
+                  style={[
+                    styles.chosenBar,
+                    chosen.isOver && styles.over,
+                    { width: barWidthIn(slot), height: heightOf(chosen.bytes, topBytes) },
+                  ]}
+                />
               </View>
-            ))}
+            )}
+            <BarButtons series={series} slot={slot} onSelect={onSelect} />
           </View>
         </GestureDetector>
       </View>
@@ -126,17 +115,14 @@ const useStyles = themedStyles((colors) => ({
   },
   ruleLabel: { position: 'absolute', left: -AXIS_WIDTH, width: AXIS_WIDTH - 5 },
   slots: { flexDirection: 'row' },
-  slot: { alignItems: 'center', justifyContent: 'flex-end', borderRadius: 4 },
-  chosenSlot: { backgroundColor: colors.highlight },
+  chosenSlot: {
+    position: 'absolute',
+    height: PLOT_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: 4,
+    backgroundColor: colors.highlight,
+  },
   chosenBar: { borderRadius: 3, backgroundColor: colors.accent },
   over: { backgroundColor: colors.overMark },
-  // The break in a bar that goes on above the scale.
-  cut: {
-    position: 'absolute',
-    top: 9,
-    width: '100%',
-    height: 3,
-    backgroundColor: colors.surface,
-    transform: [{ rotate: '-25deg' }],
-  },
 }));

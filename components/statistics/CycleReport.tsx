@@ -79,7 +79,6 @@ export function CycleReport({ title, date, picker, below }: Props) {
       title={title}
       subtitle={format.dates(stats.cycle)}
       range={stats.cycle}
-      picker={picker}
       withoutApps={isEmpty}
       action={
         !isEmpty && (
@@ -91,6 +90,7 @@ export function CycleReport({ title, date, picker, below }: Props) {
         )
       }
     >
+      {picker}
       {isEmpty ? <NoData /> : <Figures stats={stats} />}
       {below}
     </AppsScreen>
