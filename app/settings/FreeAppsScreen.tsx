@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { useSaveAndLeave } from '../../components/extras/ChangeSheet';
-import { FreeAppRow } from '../../components/extras/FreeAppRow';
+import { FreeAppRow, PickedAppsContext } from '../../components/extras/FreeAppRow';
 import { FreeAppsPreview } from '../../components/extras/FreeAppsPreview';
 import { ListScreen } from '../../components/shell/ListScreen';
 import { useToast } from '../../components/shell/Toast';
@@ -68,28 +68,30 @@ export default function FreeAppsScreen({ route }: ScreenProps<'FreeApps'>) {
   }
 
   return (
-    <ListScreen
-      title={t('freeApps.title')}
-      subtitle={t('freeApps.hint')}
-      items={found}
-      keyOf={(app) => app.packageName}
-      renderRow={(app) => <FreeAppRow app={app} checked={isPicked(app)} onToggle={toggle} />}
-      footer={
-        <>
-          {!isCramped && preview}
-          <Button
-            label={t('common.save')}
-            disabled={!isChanged}
-            busy={saving}
-            onPress={() => void saveAndLeave(change)}
-          />
-        </>
-      }
-    >
-      {query === '' && <Notice tone="warning" icon="call-outline" text={t('freeApps.calls')} />}
-      {isLargeText && preview}
-      <SearchInput value={query} onChangeText={setQuery} />
-      <DetailState detail={{ ...installed, value: found }} emptyText={t('apps.noMatch')} />
-    </ListScreen>
+    <PickedAppsContext value={freeApps}>
+      <ListScreen
+        title={t('freeApps.title')}
+        subtitle={t('freeApps.hint')}
+        items={found}
+        keyOf={(app) => app.packageName}
+        renderRow={(app) => <FreeAppRow app={app} onToggle={toggle} />}
+        footer={
+          <>
+            {!isCramped && preview}
+            <Button
+              label={t('common.save')}
+              disabled={!isChanged}
+              busy={saving}
+              onPress={() => void saveAndLeave(change)}
+            />
+          </>
+        }
+      >
+        {query === '' && <Notice tone="warning" icon="call-outline" text={t('freeApps.calls')} />}
+        {isLargeText && preview}
+        <SearchInput value={query} onChangeText={setQuery} />
+        <DetailState detail={{ ...installed, value: found }} emptyText={t('apps.noMatch')} />{' '}
+      </ListScreen>
+    </PickedAppsContext>
   );
 }

@@ -1,19 +1,24 @@
+import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { FreeAppChoice } from '../../src/plan/freeAppChoices';
+import { isFreeApp, type Plan } from '../../src/plan/plan';
 import { AppIcon } from '../statistics/AppIcon';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
+/** Reaches the rows past the list, so that a pick does not lay all of it out again. */
+export const PickedAppsContext = createContext<Plan['freeApps']>([]);
+
 interface Props {
   app: FreeAppChoice;
-  checked: boolean;
   onToggle: (app: FreeAppChoice) => void;
 }
 
-export function FreeAppRow({ app, checked, onToggle }: Props) {
+export function FreeAppRow({ app, onToggle }: Props) {
+  const checked = isFreeApp({ freeApps: use(PickedAppsContext) }, app.packageName);
   const { label, iconUri } = app;
   return (
     <Tappable

@@ -22,8 +22,8 @@ interface Props<Item> extends HeaderProps {
 
 /** A screen that ends in a card of rows, of which only those near the screen are mounted. */
 export function ListScreen<Item>(props: Props<Item>) {
-  const { items, keyOf, renderRow, children, footer, ref, ...header } = props;
-  const rows = useInBatches(items);
+  const { items, keyOf, renderRow, children, footer, ref, title, subtitle, action } = props;
+  const batches = useInBatches(items);
   const padding = useContentPadding();
 
   return (
@@ -31,7 +31,7 @@ export function ListScreen<Item>(props: Props<Item>) {
       <FlashList
         ref={ref}
         tabIndex={0}
-        data={rows}
+        {...batches}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => (
           <CardSlice index={index} count={items.length}>
@@ -40,7 +40,7 @@ export function ListScreen<Item>(props: Props<Item>) {
         )}
         ListHeaderComponent={
           <View style={[layout.stack, styles.header]}>
-            <Header {...header} />
+            <Header title={title} subtitle={subtitle} action={action} />
             {children}
           </View>
         }

@@ -1,13 +1,27 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useState } from 'react';
 
-const BATCH = 8;
-/** A virtual list mounts about this many rows, so the rest cost nothing. */
-const MOST_MOUNTED = 32;
+const BATCH = 4;
+const BEFORE_SCROLLING = 16;
 
-/** Hands a list its rows a few at a time. It mounts them in one go, which no tap can interrupt. */
-export function useInBatches<Item>(items: readonly Item[]): readonly Item[] {
-  const [count, setCount] = useState(0);
-  const next = items.length === 0 ? 0 : Math.min(count + BATCH, MOST_MOUNTED);
-  useEffect(() => startTransition(() => setCount(next)), [next]);
-  return count < Math.min(items.length, MOST_MOUNTED) ? items.slice(0, count) : items;
+/**
+ * Left alone, a list mounts some thirty rows in one go, even under a header that fills the screen,
+ * and no tap can interrupt that. So it gets a few at a time, and the rest once its end is near.
+ */
+export function useInBatches<Item>(items: readonly Item[]) {
+  const [wanted, setWanted] = useState(0);
+  // Deferred like the chart above the rows, which would otherwise wait for every batch.
+  const count = useDeferredValue(wanted);
+  const hasMore = count < items.length;
+  const isFilling = hasMore && count < BEFORE_SCROLLING;
+
+  if (items.length === 0 && wanted > 0) setWanted(0);
+  useEffect(() => {
+    if (isFilling) startTransition(() => setWanted(count + BATCH));
+  }, [isFilling, count]);
+
+  return {
+    data: hasMore ? items.slice(0, count) : items,
+    onEndReached: hasMore && !isFilling ? () => setWanted(Infinity) : undefined,
+    onEndReachedThreshold: 1,
+  };
 }

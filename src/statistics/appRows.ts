@@ -1,8 +1,8 @@
 import { fractionOf, totalBytes } from '../amounts/units';
 import type { Words } from '../i18n/words';
 import { isFreeApp, type Plan } from '../plan/plan';
-import type { AppUsage } from '../usage/source';
 import type { AppList } from '../usage/appListStorage';
+import type { AppUsage } from '../usage/source';
 
 /** Android has no such uids, so they can stand for the bytes that belong to no app. */
 const REMAINDER_UIDS = { other: -100, forgotten: -101 };

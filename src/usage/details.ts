@@ -1,7 +1,7 @@
 import type { DateRange } from '../calendar/dates';
+import type { AppList } from './appListStorage';
 import { createLookup } from './lookup';
 import type { DayTotal } from './source';
-import type { AppList } from './appListStorage';
 
 export function rangeKey({ start, end }: DateRange, zone: string): string {
   return `${start} ${end} ${zone}`;

@@ -1,8 +1,8 @@
 import { addDays, upToToday, type DateRange, type LocalDate } from '../calendar/dates';
 import { midnightsOf } from '../calendar/moment';
 import type { Services } from '../services';
-import { deviceBytesIn, mayBeForgotten, TRUSTED_DAYS, type Days } from './days';
 import type { AppList } from './appListStorage';
+import { deviceBytesIn, mayBeForgotten, TRUSTED_DAYS, type Days } from './days';
 
 /** Asks only about the days that Android surely still has, so that the rows add up to the total. */
 export async function readAppList(

@@ -35,7 +35,8 @@ function useDetail<Value>(
   const key = useAppState(({ zone }) => rangeKey({ start, end }, zone) + subject);
   const isForgotten = useAppState(({ today }) => mayBeForgotten(addDays(end, -1), today));
   const canAsk = useAppState(({ awaitsTotals }) => !awaitsTotals) && !isForgotten;
-  const answer = useStore(lookup.answers, (answers) => answers[key]);
+  const status = useStore(lookup.answers, (answers) => answers[key]?.status ?? 'loading');
+  const value = useStore(lookup.answers, (answers) => answers[key]?.value);
 
   const ask = useCallback(() => {
     const { days, today, fullReads, awaitsTotals, readThisLaunch } = store.getState();
@@ -45,9 +46,7 @@ function useDetail<Value>(
   }, [store, canAsk, lookup, key, start, end, read]);
   useFocusEffect(ask);
 
-  return isForgotten
-    ? { status: 'forgotten', retry: ask }
-    : { status: 'loading', ...answer, retry: ask };
+  return isForgotten ? { status: 'forgotten', retry: ask } : { status, value, retry: ask };
 }
 
 export function useAppRows({ start, end }: DateRange) {
