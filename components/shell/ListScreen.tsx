@@ -9,6 +9,8 @@ import { useInBatches } from './useInBatches';
 
 // Left on, the list follows a row to its new rank whenever the order changes.
 const STAY_PUT = { disabled: true };
+// The library's own choice for Android. Elsewhere it would mount more rows.
+const DRAW_DISTANCE = 250;
 
 interface Props<Item> extends HeaderProps {
   items: readonly Item[];
@@ -32,6 +34,7 @@ export function ListScreen<Item>(props: Props<Item>) {
         ref={ref}
         tabIndex={0}
         {...batches}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => (
           <CardSlice index={index} count={items.length}>

@@ -4,7 +4,7 @@ const BATCH = 4;
 const BEFORE_SCROLLING = 16;
 
 /**
- * Left alone, a list mounts some thirty rows in one go, even under a header that fills the screen,
+ * Left alone, a list mounts some twenty rows in one go, even under a header that fills the screen,
  * and no tap can interrupt that. So it gets a few at a time, and the rest once its end is near.
  */
 export function useInBatches<Item>(items: readonly Item[]) {
