@@ -9,6 +9,13 @@ const traffic = [
   { at: '2027-04-21T08:00Z', bytes: 1.2 * GB, app: appNamed('=SUM(A1)', 2) },
 ];
 
+const trafficOfApps = (length) =>
+  Array.from({ length }, (_, index) => ({
+    at: '2027-04-05T09:00Z',
+    bytes: 1e7 - index,
+    app: appNamed(`App number ${index + 1}.`, index),
+  }));
+
 test('a walk through Statistics: a day, an app, search, export and earlier cycles', async ({
   page,
   user,
@@ -90,13 +97,7 @@ test('the whole cycle fits a 320-wide screen, and a drag selects a day beside a 
 });
 
 test('of 500 apps, only the rows near the screen are mounted', async ({ page, user }) => {
-  await user.open(
-    Array.from({ length: 500 }, (_, index) => ({
-      at: '2027-04-05T09:00Z',
-      bytes: 1e7 - index,
-      app: appNamed(`App number ${index + 1}.`, index),
-    })),
-  );
+  await user.open(trafficOfApps(500));
   await user.openTab('Statistics');
   await expect(user.text('App number 1.')).toBeVisible();
   expect(await user.shown('app-row').count()).toBeLessThan(40);
@@ -111,4 +112,31 @@ test('of 500 apps, only the rows near the screen are mounted', async ({ page, us
   expect(await page.getByTestId('app-row').count()).toBeLessThan(40);
   await user.press(/^Back$/);
   await expect(user.text('App number 500.')).toBeInViewport();
+});
+
+test('a search starts at its field, finds a row that was never mounted, and keeps the chosen day', async ({
+  page,
+  user,
+}) => {
+  await user.open(trafficOfApps(100));
+  await user.openTab('Statistics');
+  await user.press('Monday, Apr 5,');
+  await user.text('App number 3.').scrollIntoViewIfNeeded();
+  await user.press('Search apps');
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await expect(page.getByRole('heading', { name: 'Statistics' })).toBeInViewport();
+  await expect(user.text('App number 1.')).toBeInViewport();
+  await page.getByRole('searchbox').fill('number 99');
+  await expect(user.shown('app-row')).toHaveText([/App number 99\./]);
+
+  await user.press('Close search');
+  await expect(user.shown('chosen-day')).toContainText('Monday, Apr 5');
+  await expect(user.shown('chosen-day')).toBeInViewport();
+});
+
+test('a tall screen is filled with rows before any scrolling', async ({ page, user }) => {
+  await page.setViewportSize({ width: 590, height: 2600 });
+  await user.open(trafficOfApps(100));
+  await user.openTab('Statistics');
+  await expect(user.text('App number 25.')).toBeInViewport();
 });

@@ -133,6 +133,35 @@ test('the widgets follow the accent and the language', async () => {
   expect(phone.widget().face.texts.amount).toBe('1,0 Go');
 });
 
+test('a hidden tab takes in a save and new colours, but asks Android for nothing', async () => {
+  const phone = await openApp({ traffic: [used('2027-04-02', GB), used('2027-04-06', 2 * GB)] });
+  await openTab('Statistics');
+  await openTab('Settings');
+  const readApps = jest.spyOn(phone.services.usage, 'readApps');
+  await press(/Renews on/);
+  await press('5', 'radio');
+  await tap('plan-save');
+  await press(/Appearance/);
+  await press('Dark', 'radio');
+
+  const total = screen.getByTestId('stat-total', { hidden: true });
+  expect(total).toHaveTextContent(/2\.0 GB/);
+  expect(total).toHaveStyle({ backgroundColor: '#181D1E' });
+  expect(readApps).not.toHaveBeenCalled();
+});
+
+test('a slow save shows that it is under way, and cannot be started twice', async () => {
+  const phone = await openSettings();
+  await type('plan-amount', '60');
+  const slowly = () => new Promise((resolve) => setTimeout(resolve, 1000));
+  jest.spyOn(phone.storage, 'setItem').mockImplementationOnce(slowly);
+  await tap('plan-save');
+  expect(shown('plan-save')).toBeDisabled();
+  expect(screen.getByLabelText(/Loading/)).toBeOnTheScreen();
+  await wait(1000);
+  expect(screen.queryByLabelText(/Loading/)).toBeNull();
+});
+
 test('an error in one screen shows a way back', async () => {
   const phone = await openSettings();
   jest.spyOn(console, 'error').mockImplementation(() => {});
