@@ -90,7 +90,7 @@ export default function FreeAppsScreen({ route }: ScreenProps<'FreeApps'>) {
         {query === '' && <Notice tone="warning" icon="call-outline" text={t('freeApps.calls')} />}
         {isLargeText && preview}
         <SearchInput value={query} onChangeText={setQuery} />
-        <DetailState detail={{ ...installed, value: found }} emptyText={t('apps.noMatch')} />{' '}
+        <DetailState detail={{ ...installed, value: found }} emptyText={t('apps.noMatch')} />
       </ListScreen>
     </PickedAppsContext>
   );

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState, type PropsWithChildren } from 'react'
 import { createStore } from 'zustand/vanilla';
 
 import { ScreenStoreContext, useRuntime } from '../../src/runtime/hooks';
+import { selectBudget } from '../../src/runtime/state';
 
 /**
  * Gives a screen its own view of the store. A read or a save renders the screen in front at once,
@@ -24,7 +25,8 @@ export function PausedWhenHidden({ children }: PropsWithChildren) {
       stopWaiting();
       if (!appIsVisible) return;
       if (navigation.isFocused()) catchUp();
-      else idle = requestIdleCallback(catchUp);
+      // A spell without figures would cost a hidden screen its scroll position and its search.
+      else if (selectBudget(store.getState())) idle = requestIdleCallback(catchUp);
     }
     const endings = [
       stopWaiting,

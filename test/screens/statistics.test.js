@@ -151,3 +151,16 @@ test('the rows of a half-forgotten cycle still add up to its total', async () =>
   expect(shown('stat-total')).toHaveTextContent(/4\.0 GB/);
   expectRows(/Too long ago to split by app3\.0 GB/, /Streamly1\.0 GB/);
 });
+
+test('a search outlasts a failed read that another tab met', async () => {
+  const phone = await openApp({ traffic: [used('2027-04-02', GB, { app: VIDEO })] });
+  await openTab('Statistics');
+  await press('Search apps');
+  await openTab('Today');
+  for (const fault of ['throws', 'none']) {
+    phone.setFault(fault);
+    await after(phone.resume);
+  }
+  await openTab('Statistics');
+  expect(screen.getByRole('button', { name: 'Close search' })).toBeOnTheScreen();
+});

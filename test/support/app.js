@@ -10,6 +10,12 @@ const METRICS = {
   insets: { top: 32, bottom: 20, left: 0, right: 0 },
 };
 
+/** A browser shows text anywhere, but on Android it is an error outside a `Text`. */
+function strayTextIn(node) {
+  if (typeof node === 'string') return [node];
+  return node?.children && node.type !== 'Text' ? node.children.flatMap(strayTextIn) : [];
+}
+
 /** Does something, then lets the reads and renders that follow from it finish. */
 export async function after(action, ms = 0) {
   await act(async () => {
@@ -18,6 +24,7 @@ export async function after(action, ms = 0) {
   });
   // A screen fills in over a few frames.
   for (let frame = 0; frame < 4; frame++) await act(() => settle(17));
+  expect(strayTextIn({ children: [screen.toJSON()].flat() })).toEqual([]);
 }
 
 export const wait = (ms) => after(undefined, ms);
