@@ -1,11 +1,21 @@
-import { createContext, use, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  use,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
 
 import { useWords } from '../../src/i18n/useWords';
 import { planDraftOf, type PlanEdits } from '../../src/plan/planDraft';
 import { useAppState } from '../../src/runtime/hooks';
 import { useSave } from '../shell/useSave';
 
-const PlanEditsContext = createContext<[PlanEdits, (edits: PlanEdits) => void]>([{}, () => {}]);
+const PlanEditsContext = createContext<[PlanEdits, Dispatch<SetStateAction<PlanEdits>>]>([
+  {},
+  () => {},
+]);
 
 /** Holds unsaved edits above the navigator, where the renewal sheet and every tab can reach them. */
 export function PlanEditsProvider({ children }: PropsWithChildren) {
@@ -24,7 +34,10 @@ export function usePlanDraft() {
     canSave: draft.basics !== null && draft.isChanged,
     edit: (more: PlanEdits) => setEdits({ ...edits, ...more }),
     async save() {
-      if (draft.basics && draft.isChanged && (await savePlan(draft.basics))) setEdits({});
+      if (draft.basics && draft.isChanged && (await savePlan(draft.basics))) {
+        // What was typed during the write is not saved yet.
+        setEdits((current) => (current === edits ? {} : current));
+      }
     },
   };
 }

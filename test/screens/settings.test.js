@@ -150,7 +150,7 @@ test('a hidden tab takes in a save and new colours, but asks Android for nothing
   expect(readApps).not.toHaveBeenCalled();
 });
 
-test('a slow save shows that it is under way, and cannot be started twice', async () => {
+test('a slow save shows that it is under way, and keeps what is typed meanwhile', async () => {
   const phone = await openSettings();
   await type('plan-amount', '60');
   const slowly = () => new Promise((resolve) => setTimeout(resolve, 1000));
@@ -158,8 +158,12 @@ test('a slow save shows that it is under way, and cannot be started twice', asyn
   await tap('plan-save');
   expect(shown('plan-save')).toBeDisabled();
   expect(screen.getByLabelText(/Loading/)).toBeOnTheScreen();
+  await type('plan-amount', '65');
   await wait(1000);
   expect(screen.queryByLabelText(/Loading/)).toBeNull();
+  expect(shown('plan-amount')).toHaveDisplayValue('65');
+  await tap('plan-save');
+  expect(phone.stored('plan').amountBytes).toBe(65 * GB);
 });
 
 test('an error in one screen shows a way back', async () => {
