@@ -1,3 +1,5 @@
+import { remembered } from '../remembered';
+
 export const SCHEMES = ['light', 'dark'] as const;
 export type Scheme = (typeof SCHEMES)[number];
 
@@ -132,9 +134,9 @@ function mix(name: AccentName, scheme: Scheme) {
 export type Colors = ReturnType<typeof mix>;
 export type ColorName = keyof Colors;
 
-const mixed: Partial<Record<`${AccentName} ${Scheme}`, Colors>> = {};
+const mixed = remembered((name: AccentName) => remembered((scheme: Scheme) => mix(name, scheme)));
 
 /** Always the same object for the same choice, so styles can be cached by it. */
 export function colorsFor(name: AccentName, scheme: Scheme): Colors {
-  return (mixed[`${name} ${scheme}`] ??= mix(name, scheme));
+  return mixed(name)(scheme);
 }
